@@ -1,0 +1,2 @@
+/** Authentication and the remote store. */
+export type Backend = object;
