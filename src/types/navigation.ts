@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { IsoDate } from './records';
 
 export type RootStackParamList = {
   Accounts: undefined;
@@ -6,7 +7,7 @@ export type RootStackParamList = {
   AccountNotes: { accountId: string };
   Register: { accountId: string };
   Bills: undefined;
-  BillForm: { billId?: string };
+  BillForm: { billId?: string; dueDate?: IsoDate };
   BillDetail: { billId: string };
   PaymentForm: { billId: string };
   Calendar: undefined;
