@@ -83,3 +83,7 @@ export function formatSignedAmount(cents: Cents): string {
 export function negateAmount(cents: Cents): Cents {
   return 0 - cents;
 }
+
+export function sumAmounts(amounts: readonly Cents[]): Cents {
+  return amounts.reduce((sum, cents) => sum + cents, 0);
+}

@@ -48,7 +48,7 @@ export interface Notifications {
 }
 
 export interface FileSharing {
-  /** Writes `content` as UTF-8 and opens the share sheet. Cancelling the sheet resolves. */
+  /** Replaces earlier files with `content` and opens the share sheet. Cancelling resolves. */
   shareCsvFile(fileName: string, content: string): Promise<void>;
   deleteSharedFiles(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { createSerialRunner } from '../services/serialRunner';
 import { createSnapshotStorage } from '../services/storage/snapshotStorage';
 import type { Services } from '../services/types';
 import { registerExportListeners } from './listeners/export';
@@ -11,7 +12,12 @@ import type { AppDispatch, RootState, ThunkExtra } from './types';
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services): AppStore {
-  const extra: ThunkExtra = { ...services, storage: createSnapshotStorage(services.keyValueStore) };
+  const extra: ThunkExtra = {
+    ...services,
+    storage: createSnapshotStorage(services.keyValueStore),
+    runSyncTask: createSerialRunner(),
+    runReminderTask: createSerialRunner(),
+  };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
   registerPersistenceListeners(listeners.startListening);
   registerSyncListeners(listeners.startListening);

@@ -4,12 +4,15 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type { SerialRunner } from '../services/serialRunner';
 import type { SnapshotStorage } from '../services/storage/snapshotStorage';
 import type { Services } from '../services/types';
 import type { rootReducer } from './rootReducer';
 
 export interface ThunkExtra extends Services {
   storage: SnapshotStorage;
+  runSyncTask: SerialRunner;
+  runReminderTask: SerialRunner;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

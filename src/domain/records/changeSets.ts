@@ -13,6 +13,13 @@ export const NEW_RECORD_FIELDS = { updatedAt: 0, deleted: false, dirty: false } 
 
 const NON_CONTENT_FIELDS = new Set(['updatedAt', 'dirty', 'position', 'positionUpdatedAt']);
 
+/** `getRecords` must return records of the collection that it is given. */
+export function buildChangeSet(
+  getRecords: (name: CollectionName) => readonly SyncedRecord[],
+): ChangeSet {
+  return Object.fromEntries(COLLECTION_NAMES.map(name => [name, getRecords(name)]));
+}
+
 /** Maps a record and its version in the tables to a record of the same type; null drops it. */
 export type RecordMapper = <T extends SyncedRecord>(
   record: T,
@@ -25,18 +32,24 @@ export function mapChangeSet(
   changes: ChangeSet,
   mapRecord: RecordMapper,
 ): ChangeSet {
-  const entries = COLLECTION_NAMES.map(name => {
+  return buildChangeSet(name => {
     const records: readonly SyncedRecord[] = changes[name] ?? [];
-    const mappedRecords = records
+    return records
       .map(record => mapRecord(record, findRecord<SyncedRecord>(tables[name], record.id), name))
       .filter(record => record !== null);
-    return [name, mappedRecords];
   });
-  return Object.fromEntries(entries);
 }
 
 export function listChangedRecords(changes: ChangeSet): SyncedRecord[] {
   return COLLECTION_NAMES.flatMap<SyncedRecord>(name => changes[name] ?? []);
+}
+
+/** Returns the union of both sets; for a record in both, the version in `overrides` wins. */
+export function combineChanges(changes: ChangeSet, overrides: ChangeSet): ChangeSet {
+  return buildChangeSet(name => {
+    const records = [...(changes[name] ?? []), ...(overrides[name] ?? [])];
+    return [...new Map(records.map(record => [record.id, record])).values()];
+  });
 }
 
 export function isTransaction(record: SyncedRecord): record is Transaction {

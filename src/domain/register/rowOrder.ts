@@ -1,5 +1,6 @@
 import type { Transaction } from '../../types/records';
 import { findLiveRecord, type RecordTable } from '../records/tables';
+import { compareStrings } from '../text';
 
 /** The rows of each account that are not deleted, ordered by `(position, id)`. */
 export type RowsByAccountId = Readonly<Partial<Record<string, readonly Transaction[]>>>;
@@ -7,10 +8,8 @@ export type RowsByAccountId = Readonly<Partial<Record<string, readonly Transacti
 /** Above this many changed rows, one sort is faster than a splice for each row. */
 const MAX_INCREMENTAL_CHANGE_COUNT = 2000;
 
-export function compareRows(first: Transaction, second: Transaction): number {
-  return (
-    first.position - second.position || Number(first.id > second.id) - Number(first.id < second.id)
-  );
+function compareRows(first: Transaction, second: Transaction): number {
+  return first.position - second.position || compareStrings(first.id, second.id);
 }
 
 /** Binary search: returns the index of `row` in `rows`, or the index at which it belongs. */

@@ -6,10 +6,11 @@ import notifee, {
 } from '@notifee/react-native';
 import escapeHtml from 'lodash-es/escape';
 import { Linking, Platform } from 'react-native';
+import { t } from '../../i18n';
 import type { BillNotification, Notifications } from '../types';
 import { subscribeToPresses } from './notificationPresses';
 
-const CHANNEL = { id: 'bill-reminders', name: 'Bill reminders', sound: 'default' };
+const CHANNEL = { id: 'bill-reminders', name: t('bills.reminders.channelName'), sound: 'default' };
 /** Notifee throws on a past timestamp, so a reminder that has just become due gets this delay. */
 const MIN_TRIGGER_DELAY_MS = 5000;
 

@@ -1,3 +1,4 @@
+import { createSerialRunner } from '../serialRunner';
 import type { KeyValueStore } from '../types';
 import { parseSnapshot, serializeChanges, STORAGE_KEYS, type StorageSnapshot } from './format';
 
@@ -13,7 +14,7 @@ export interface SnapshotStorage {
 
 export function createSnapshotStorage(keyValueStore: KeyValueStore): SnapshotStorage {
   let savedSnapshot: StorageSnapshot | null | undefined;
-  let lastWrite = Promise.resolve();
+  const runWriteTask = createSerialRunner();
 
   async function writeSnapshot(snapshot: StorageSnapshot): Promise<void> {
     if (savedSnapshot === undefined) {
@@ -32,9 +33,7 @@ export function createSnapshotStorage(keyValueStore: KeyValueStore): SnapshotSto
       return savedSnapshot;
     },
     saveSnapshot(getSnapshot) {
-      const startWrite = (): Promise<void> => writeSnapshot(getSnapshot());
-      lastWrite = lastWrite.then(startWrite, startWrite);
-      return lastWrite;
+      return runWriteTask(() => writeSnapshot(getSnapshot()));
     },
   };
 }

@@ -1,5 +1,6 @@
 import { findLiveRecord, listLiveRecords } from '../../domain/records/tables';
 import { calculateTotals, type RegisterTotals } from '../../domain/register/balances';
+import { compareStrings } from '../../domain/text';
 import type { Account, Cents, Transaction } from '../../types/records';
 import { selectRowsByAccountId, selectTables } from '../slices/records';
 import type { RootState } from '../types';
@@ -10,7 +11,7 @@ const NO_ROWS: readonly Transaction[] = [];
 /** Selects the accounts that are not deleted, oldest first. */
 export const selectAccounts = createLruSelector([state => selectTables(state).accounts], table =>
   listLiveRecords(table).sort(
-    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
+    (first, second) => first.createdAt - second.createdAt || compareStrings(first.id, second.id),
   ),
 );
 
@@ -29,3 +30,17 @@ export function selectRows(state: RootState, accountId: string): readonly Transa
 
 export const selectTotals: (state: RootState, accountId: string) => RegisterTotals =
   createLruSelector([selectOpeningBalance, selectRows], calculateTotals);
+
+export interface AccountSummary {
+  account: Account;
+  totals: RegisterTotals;
+}
+
+export const selectAccountSummaries = createLruSelector(
+  [selectAccounts, selectRowsByAccountId],
+  (accounts, rowsByAccountId): AccountSummary[] =>
+    accounts.map(account => ({
+      account,
+      totals: calculateTotals(account.openingBalance, rowsByAccountId[account.id] ?? NO_ROWS),
+    })),
+);

@@ -38,8 +38,10 @@ export const recordsSlice = createSlice({
   reducers: {
     /** Takes stamped changes; dispatch `commitChanges` instead. */
     applyLocalChanges: reduceChanges,
-    /** Stores records exactly as given, and does not trigger a sync. */
+    /** Takes the records that a pull merged. */
     applyRemoteChanges: reduceChanges,
+    /** Takes records that differ from the stored ones only in `dirty`. */
+    applyDirtyFlags: reduceChanges,
     clearRecords: () => initialState,
   },
   extraReducers: builder => {
@@ -53,5 +55,6 @@ export const recordsSlice = createSlice({
   },
 });
 
-export const { applyLocalChanges, applyRemoteChanges, clearRecords } = recordsSlice.actions;
+export const { applyLocalChanges, applyRemoteChanges, applyDirtyFlags, clearRecords } =
+  recordsSlice.actions;
 export const { selectTables, selectRowsByAccountId } = recordsSlice.selectors;

@@ -1,0 +1,85 @@
+import { v5 as createNameUuid } from 'uuid';
+import type { QuickfillEntry, Timestamp, Transaction } from '../../types/records';
+import { NEW_RECORD_FIELDS } from '../records/changeSets';
+import { findLiveRecord, type RecordTable } from '../records/tables';
+import { hasAmount } from './rows';
+
+const MAX_SUGGESTION_COUNT = 5;
+const ID_NAMESPACE = '6f1d7c52-93b4-4e0a-8a57-2c9e41b0d6f3';
+
+export function createEntryId(description: string): string {
+  // uuid throws on a string with an unpaired surrogate; TextEncoder replaces it.
+  const bytes = new TextEncoder().encode(description.normalize('NFC').toLowerCase());
+  return createNameUuid(bytes, ID_NAMESPACE);
+}
+
+/** Removes the use of `entry` by a row whose description changed, so that typos do not persist. */
+function removeUse(entry: QuickfillEntry, rowId: string): QuickfillEntry {
+  return entry.useCount > 1
+    ? { ...entry, useCount: entry.useCount - 1 }
+    : { ...entry, deleted: entry.lastTransactionId === rowId };
+}
+
+/** Returns the entries that change when `row` is saved; `storedRow` is undefined for a new row. */
+export function updateQuickfillEntries(
+  table: RecordTable<QuickfillEntry>,
+  storedRow: Transaction | undefined,
+  row: Transaction,
+  currentTime: Timestamp,
+): QuickfillEntry[] {
+  const id = createEntryId(row.description);
+  const entry = findLiveRecord(table, id);
+  const lastUse = {
+    description: row.description,
+    lastDeposit: row.deposit,
+    lastDeduction: row.deduction,
+    lastTransactionId: row.id,
+  };
+  const storedDescription = storedRow?.description ?? '';
+  const previousId = storedDescription === row.description ? id : createEntryId(storedDescription);
+  if (previousId === id) {
+    return entry?.lastTransactionId === row.id ? [{ ...entry, ...lastUse }] : [];
+  }
+
+  const previousEntry = findLiveRecord(table, previousId);
+  const entries = previousEntry ? [removeUse(previousEntry, row.id)] : [];
+  if (row.description !== '') {
+    const useCount = (entry?.useCount ?? 0) + 1;
+    entries.push({ id, ...lastUse, useCount, lastUsedAt: currentTime, ...NEW_RECORD_FIELDS });
+  }
+  return entries;
+}
+
+function compareEntries(first: QuickfillEntry, second: QuickfillEntry): number {
+  return second.useCount - first.useCount || second.lastUsedAt - first.lastUsedAt;
+}
+
+/** Returns the entries that start with `text`: most used first, then most recently used. */
+export function findSuggestions(
+  table: RecordTable<QuickfillEntry>,
+  text: string,
+): QuickfillEntry[] {
+  const prefix = text.replace(/\s+/g, ' ').trimStart().toLowerCase();
+  let suggestions: QuickfillEntry[] = [];
+  if (prefix === '') {
+    return suggestions;
+  }
+  for (const bucket of table) {
+    for (const entry of bucket) {
+      const isMatch = !entry.deleted && entry.description.toLowerCase().startsWith(prefix);
+      const lastSuggestion = suggestions[MAX_SUGGESTION_COUNT - 1];
+      if (isMatch && (!lastSuggestion || compareEntries(entry, lastSuggestion) < 0)) {
+        suggestions = [...suggestions, entry].sort(compareEntries).slice(0, MAX_SUGGESTION_COUNT);
+      }
+    }
+  }
+  return suggestions;
+}
+
+/** Fills the description, and the last amount unless `row` already has one. */
+export function applySuggestion(row: Transaction, entry: QuickfillEntry): Transaction {
+  const { description, lastDeposit, lastDeduction } = entry;
+  return hasAmount(row)
+    ? { ...row, description }
+    : { ...row, description, deposit: lastDeposit, deduction: lastDeduction };
+}
