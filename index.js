@@ -1,9 +1,7 @@
-/**
- * @format
- */
+import 'react-native-get-random-values';
+import firebaseOptions from './firebase.config.json';
+import { registerApp } from './registerApp';
+import { deviceServices } from './src/services/device';
+import { createReleaseBackend } from './src/services/firebase';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createReleaseBackend(firebaseOptions, deviceServices.keychain));

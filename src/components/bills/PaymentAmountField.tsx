@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { FONTS } from '../../constants/textStyles';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { AppTextInput } from '../forms/AppTextInput';
+import { useFieldStyles } from '../forms/fieldStyles';
+import { FieldError } from '../forms/LabeledGroup';
+import type { FieldProps } from '../forms/types';
+
+const MAX_LARGE_TEXT_LENGTH = 10;
+
+export function PaymentAmountField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  validate,
+}: FieldProps<Values>): ReactNode {
+  const styles = useStyles();
+  const { invalidBox } = useFieldStyles();
+  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  return (
+    <>
+      <Card style={[styles.card, fieldState.error && invalidBox]}>
+        <AppText variant="secondary" color="onSurfaceVariant" isCentered>
+          {label}
+        </AppText>
+        <AppTextInput
+          ref={field.ref}
+          aria-label={label}
+          allowFontScaling={false}
+          keyboardType="decimal-pad"
+          placeholder="0.00"
+          selectTextOnFocus
+          value={field.value}
+          onChangeText={field.onChange}
+          style={[styles.input, field.value.length > MAX_LARGE_TEXT_LENGTH && styles.longInput]}
+        />
+      </Card>
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  card: { paddingTop: 22, paddingBottom: 18 },
+  input: {
+    height: 56,
+    padding: 0,
+    fontFamily: FONTS.display,
+    fontSize: 42,
+    color: palette.onSurface,
+    textAlign: 'center',
+  },
+  longInput: { fontSize: 32 },
+}));

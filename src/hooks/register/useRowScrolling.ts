@@ -1,0 +1,80 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { FlatList, FlatListProps } from 'react-native';
+import { getRowOffset, type GridLayout } from '../../components/register/gridLayout';
+import { selectDisplayedRows, selectSelectedIndex } from '../../store/selectors/register';
+import { selectScrollRequestCount } from '../../store/slices/register';
+import type { Transaction } from '../../types/records';
+import { useAppSelector } from '../useAppStore';
+import { useStableCallback } from '../useStableCallback';
+
+type ScrollProps = Partial<FlatListProps<Transaction>> & {
+  ref: RefObject<FlatList<Transaction> | null>;
+};
+
+/** Opens the list at its last row, and keeps the selected row and its editor panel in view. */
+export function useRowScrolling(
+  layout: GridLayout,
+  viewportHeight: number,
+  panelHeight: number,
+): ScrollProps {
+  const rowCount = useAppSelector(state => selectDisplayedRows(state).length);
+  const selectedIndex = useAppSelector(selectSelectedIndex);
+  const scrollRequestCount = useAppSelector(selectScrollRequestCount);
+  const endOffset = Math.max(0, getRowOffset(layout, rowCount) + panelHeight - viewportHeight);
+
+  function calculateTargetOffset(offset: number, isAtEnd: boolean): number {
+    if (selectedIndex === -1) {
+      return isAtEnd ? endOffset : Math.min(offset, endOffset);
+    }
+    const topAlignedOffset = getRowOffset(layout, selectedIndex);
+    const bottomAlignedOffset = topAlignedOffset + layout.rowHeight + panelHeight - viewportHeight;
+    const nearestOffset = Math.min(Math.max(offset, bottomAlignedOffset), topAlignedOffset);
+    const isLongJump = Math.abs(nearestOffset - offset) > viewportHeight;
+    const targetOffset = isLongJump ? (topAlignedOffset + bottomAlignedOffset) / 2 : nearestOffset;
+    return Math.max(0, Math.min(targetOffset, endOffset));
+  }
+
+  const [initialOffset] = useState(() => calculateTargetOffset(endOffset, true));
+  const listRef = useRef<FlatList<Transaction>>(null);
+  const scrollRef = useRef({ offset: 0, isAtEnd: true });
+  /** A requested offset that the list has not reached, because its content may not have grown yet. */
+  const pendingOffsetRef = useRef<number | null>(initialOffset);
+
+  function scrollToPendingOffset(): void {
+    if (pendingOffsetRef.current !== null) {
+      listRef.current?.scrollToOffset({ offset: pendingOffsetRef.current, animated: false });
+    }
+  }
+
+  const updateScrollOffset = useStableCallback(() => {
+    const { offset, isAtEnd } = scrollRef.current;
+    const targetOffset = calculateTargetOffset(pendingOffsetRef.current ?? offset, isAtEnd);
+    pendingOffsetRef.current = Math.abs(targetOffset - offset) < 1 ? null : targetOffset;
+    scrollToPendingOffset();
+  });
+  useEffect(updateScrollOffset, [
+    updateScrollOffset,
+    scrollRequestCount,
+    panelHeight,
+    viewportHeight,
+  ]);
+
+  const initialIndex = Math.floor((initialOffset - layout.openingRowHeight) / layout.rowHeight);
+  return {
+    ref: listRef,
+    // A list that is too short to scroll never draws the rows before its initial index.
+    initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
+    scrollEventThrottle: 16,
+    onContentSizeChange: scrollToPendingOffset,
+    onScrollBeginDrag: () => {
+      pendingOffsetRef.current = null;
+    },
+    onScroll: ({ nativeEvent: { contentOffset } }) => {
+      if (Math.abs(contentOffset.y - (pendingOffsetRef.current ?? Infinity)) < 1) {
+        pendingOffsetRef.current = null;
+      }
+      const finalOffset = pendingOffsetRef.current ?? contentOffset.y;
+      scrollRef.current = { offset: contentOffset.y, isAtEnd: finalOffset >= endOffset - 1 };
+    },
+  };
+}
