@@ -18,6 +18,7 @@ function restrictImports(files, forbiddenPatterns) {
   ];
   const paths = ['date-fns', 'lodash-es', 'lucide-react-native'].map(name => ({
     name,
+    allowTypeImports: true,
     message: 'Metro does no tree shaking; import the single module.',
   }));
   return {
