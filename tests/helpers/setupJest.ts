@@ -1,4 +1,7 @@
+import fc from 'fast-check';
 import { format } from 'node:util';
+
+fc.configureGlobal({ seed: 20270109 });
 
 let consoleErrors: string[] = [];
 

@@ -36,6 +36,7 @@ function ToastView({
       </AppText>
       {action && (
         <PressTarget
+          aria-label={`${action.label}: ${message}`}
           style={styles.action}
           onPress={() => {
             hideToast();
