@@ -1,5 +1,7 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
+const typeScriptConfig = reactNativeConfig.find(config => config.plugins?.['@typescript-eslint']);
+
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const TEST_FILES = ['**/*.test.{js,ts,tsx}'];
 const UI_LAYERS = ['**/screens/**', '**/navigation/**', '**/components/**', '**/hooks/**'];
@@ -31,11 +33,7 @@ function restrictImports(files, forbiddenPatterns) {
 module.exports = [
   { ignores: ['android/', 'build/', 'ios/', 'vendor/'] },
   ...reactNativeConfig,
-  {
-    files: ['**/*.mts'],
-    languageOptions: reactNativeConfig.find(config => config.files?.includes('**/*.ts'))
-      .languageOptions,
-  },
+  { ...typeScriptConfig, files: ['**/*.mts'] },
   { files: ['tests/**'], languageOptions: { globals: { jest: 'readonly' } } },
   {
     files: ['App.tsx', 'src/**'],

@@ -13,7 +13,9 @@ export function buildSeedRecords(seedName: string, rowCount: number): ChangeSet 
       return buildExtremeSample(today);
     case 'large':
       return buildLargeSample(today, rowCount);
+    case 'bills':
+      return buildBillSample(today, rowCount);
     default:
-      throw new Error(`seed "${seedName}" is not one of none, household, extreme or large`);
+      throw new Error(`seed "${seedName}" is not none, household, extreme, large or bills`);
   }
 }

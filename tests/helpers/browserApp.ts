@@ -90,6 +90,14 @@ export class BrowserApp {
     await this.pressButtons('Done');
   }
 
+  /** Starts on Bills; `dayName` is a day of the current month in the date picker. */
+  async addBill(payee: string, amount: string, dayName: Name) {
+    await this.pressButtons('Add bill');
+    await this.getField('Payee').fill(payee);
+    await this.getField('Amount due').fill(amount);
+    await this.pressButtons(/^Due date/, dayName, 'Save');
+  }
+
   /** Starts on Settings. */
   async setPasscode(passcode: string) {
     await this.pressButtons(/^Set passcode/, ...passcode, 'Continue', ...passcode);

@@ -37,7 +37,7 @@ export function useRowScrolling(
   const [initialOffset] = useState(() => calculateTargetOffset(endOffset, true));
   const listRef = useRef<FlatList<Transaction>>(null);
   const scrollRef = useRef({ offset: 0, isAtEnd: true });
-  /** A requested offset that the list has not reached, because its content may not have grown yet. */
+  /** A requested offset, kept until the native content has grown enough to reach it. */
   const pendingOffsetRef = useRef<number | null>(initialOffset);
 
   function scrollToPendingOffset(): void {
@@ -64,13 +64,16 @@ export function useRowScrolling(
     ref: listRef,
     // A list that is too short to scroll never draws the rows before its initial index.
     initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
+    // With this prop, FlatList does not scroll to the top edge of the initial row by itself.
+    contentOffset: { x: 0, y: initialOffset },
     scrollEventThrottle: 16,
     onContentSizeChange: scrollToPendingOffset,
     onScrollBeginDrag: () => {
       pendingOffsetRef.current = null;
     },
-    onScroll: ({ nativeEvent: { contentOffset } }) => {
-      if (Math.abs(contentOffset.y - (pendingOffsetRef.current ?? Infinity)) < 1) {
+    onScroll: ({ nativeEvent: { contentOffset, contentSize } }) => {
+      const maxOffset = contentSize.height - viewportHeight;
+      if ((pendingOffsetRef.current ?? 0) <= maxOffset + 1) {
         pendingOffsetRef.current = null;
       }
       const finalOffset = pendingOffsetRef.current ?? contentOffset.y;

@@ -10,7 +10,7 @@ import {
   type Auth,
   type User,
 } from 'firebase/auth';
-import { BackendError, type AuthService, type AuthUser } from '../backend';
+import { BackendError, getErrorCode, type AuthService, type AuthUser } from '../backend';
 import { sendRequest } from './sendRequest';
 
 function toAuthUser(user: User): AuthUser {
@@ -42,7 +42,15 @@ export function createAuthService(getAuth: () => Auth): AuthService {
     signOut: () => sendRequest(signOut(getAuth())),
     sendPasswordReset: email => sendRequest(sendPasswordResetEmail(getAuth(), email)),
     async refreshToken() {
-      await sendRequest(getCurrentUser().getIdToken(true));
+      try {
+        await sendRequest(getCurrentUser().getIdToken(true));
+      } catch (error) {
+        // Firebase signs out by itself on an expired refresh token, but not on an invalid one.
+        if (getErrorCode(error) === 'sessionExpired') {
+          await signOut(getAuth());
+        }
+        throw error;
+      }
     },
     async confirmPassword(password) {
       const user = getCurrentUser();

@@ -15,6 +15,7 @@ const ERROR_CODES: Partial<Record<string, BackendErrorCode>> = {
   unauthenticated: 'sessionExpired',
   'auth/network-request-failed': 'offline',
   'auth/user-token-expired': 'sessionExpired',
+  'auth/invalid-refresh-token': 'sessionExpired',
   'auth/invalid-credential': 'invalidCredentials',
   'auth/wrong-password': 'invalidCredentials',
   'auth/user-not-found': 'invalidCredentials',
