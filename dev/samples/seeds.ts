@@ -1,5 +1,6 @@
 import { toIsoDate } from '../../src/domain/dates';
 import type { ChangeSet } from '../../src/types/records';
+import { buildBillSample } from './bills';
 import { buildExtremeSample } from './extreme';
 import { buildHouseholdSample } from './household';
 import { buildLargeSample } from './large';

@@ -1,5 +1,8 @@
 /** Removes case and accents, and equates the apostrophe that iOS types with the ASCII one. */
 export function foldText(text: string): string {
+  if (/^[ -~]*$/.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

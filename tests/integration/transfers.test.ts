@@ -127,7 +127,7 @@ test.each(['readPage', 'writeBatch'])('a restart during %s loses nothing', async
 test('a refusal by the rules keeps the queue', async () => {
   const { first } = await createDevicePair();
   const [row] = selectSavedRows(first.store.getState());
-  first.store.dispatch(commitChanges({ transactions: [{ ...row, role: 'admin' }] }));
+  first.store.dispatch(commitChanges({ transactions: [{ ...row, deduction: -1 }] }));
 
   await first.syncRecords();
 

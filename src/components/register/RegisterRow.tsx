@@ -1,18 +1,16 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { MAX_GRID_FONT_SCALE } from '../../constants/textStyles';
 import type { TextColumn } from '../../domain/register/cells';
 import { hasAmount } from '../../domain/register/rows';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { t } from '../../i18n';
 import type { Cents, IsoDate } from '../../types/records';
-import { NumberText } from '../common/NumberText';
 import { BalanceCell, DraftHintCell } from './BalanceCell';
 import { CellEditor } from './CellEditor';
 import { EntryCells } from './EntryCells';
 import { FlagCells } from './FlagCells';
-import { GridCell, type RowCellProps } from './GridCell';
+import type { RowCellProps } from './GridCell';
 import { MoveHighlight } from './MoveHighlight';
+import { RowNumberCell } from './RowNumberCell';
 
 interface Props extends RowCellProps {
   /** Null for a pending row. */
@@ -43,21 +41,7 @@ export const RegisterRow = memo(function RegisterRowContent({
         ]}
       >
         {isSelected && <MoveHighlight rowNumber={rowNumber} />}
-        <GridCell
-          {...cellProps}
-          column="rowNumber"
-          label={t('register.cells.rowNumber', { rowNumber })}
-          isSelected={isSelected}
-          style={[styles.numberCell, isSelected && styles.selectedNumberCell]}
-        >
-          <NumberText
-            text={String(rowNumber)}
-            variant="rowNumber"
-            color={isSelected ? 'onAccent' : 'onSurfaceVariant'}
-            maxWidth={layout.frames.rowNumber.width - 4}
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          />
-        </GridCell>
+        <RowNumberCell {...cellProps} isSelected={isSelected} />
         <EntryCells {...cellProps} today={today} editedColumn={editedColumn} />
         {hasAmount(row) || editedColumn !== null ? (
           <>
@@ -85,6 +69,4 @@ const useStyles = createThemedStyles(palette => ({
   row: { borderBottomWidth: 1, borderColor: palette.outlineVariant },
   pendingRow: { backgroundColor: palette.pendingRow },
   selectedRow: { backgroundColor: palette.selectedRow },
-  numberCell: { borderRightWidth: 1 },
-  selectedNumberCell: { borderColor: palette.accent, backgroundColor: palette.accent },
 }));

@@ -122,7 +122,7 @@ export function calculatePanelHeight(
   return Math.max(listHeight, SUGGESTION_HEIGHT) + frameHeight;
 }
 
-const TARGET_MOUNTED_ROW_COUNT = 56;
+const TARGET_MOUNTED_ROW_COUNT = 48;
 
 /** Returns the `FlatList` props that bound the number of mounted rows. */
 export function calculateRenderWindow(

@@ -35,6 +35,10 @@ test.each([
   expect(evaluateExpression(expression)).toEqual({ ok: false, error });
 });
 
+test('compounds the longest possible chain of percentages', () => {
+  expect(evaluateExpression(`10${'+1%'.repeat(66)}`)).toEqual({ ok: true, cents: 19_28 });
+});
+
 test('returns an error or whole cents for any string', () => {
   const keypadText = fc.string({ unit: fc.constantFrom(...'0123456789.+−×÷%()'), maxLength: 30 });
 

@@ -15,6 +15,7 @@ export const MAX_EXPRESSION_LENGTH = 200;
 export type CalculatorError = 'malformed' | 'divisionByZero' | 'tooLarge' | 'tooLong';
 export type CalculatorResult = { ok: true; cents: Cents } | { ok: false; error: CalculatorError };
 
+const ONE = parseDecimal('1');
 const ONE_PERCENT = parseDecimal('0.01');
 const OPERATOR_ALIASES: Partial<Record<string, string>> = { '-': '−', '*': '×', '/': '÷' };
 
@@ -84,8 +85,8 @@ function parseSum(tokens: string[]): Fraction {
   let operator: string | undefined;
   while ((operator = consumeToken(tokens, '+', '−'))) {
     const { value, isPercentage } = parseProduct(tokens);
-    const term = isPercentage ? multiplyFractions(sum, value) : value;
-    sum = addFractions(sum, operator === '−' ? negateFraction(term) : term);
+    const term = operator === '−' ? negateFraction(value) : value;
+    sum = isPercentage ? multiplyFractions(sum, addFractions(ONE, term)) : addFractions(sum, term);
   }
   return sum;
 }

@@ -32,19 +32,19 @@ export function mergeDrafts(
   return displayedRows;
 }
 
-/** The inverse of `mergeDrafts`. */
-export function extractDrafts(displayedRows: readonly Transaction[]): RowDraft[] {
-  const drafts: RowDraft[] = [];
-  let nextRowId: string | null = null;
-  for (let index = displayedRows.length - 1; index >= 0; index--) {
-    const row = displayedRows[index];
-    if (hasAmount(row)) {
-      nextRowId = row.id;
-    } else {
-      drafts.unshift({ row, nextRowId });
-    }
-  }
-  return drafts;
+/** Returns those of `drafts` that are in `displayedRows`, in order and with new anchors. */
+export function anchorDrafts(
+  displayedRows: readonly Transaction[],
+  drafts: readonly Pick<RowDraft, 'row'>[],
+): RowDraft[] {
+  return drafts
+    .map(({ row }) => displayedRows.indexOf(row))
+    .filter(index => index !== -1)
+    .sort((first, second) => first - second)
+    .map(index => ({
+      row: displayedRows[index],
+      nextRowId: displayedRows.slice(index).find(hasAmount)?.id ?? null,
+    }));
 }
 
 /** Converts an index of `displayedRows` to an index of the saved rows. */

@@ -7,9 +7,13 @@ import { hasAmount } from './rows';
 const MAX_SUGGESTION_COUNT = 5;
 const ID_NAMESPACE = '6f1d7c52-93b4-4e0a-8a57-2c9e41b0d6f3';
 
+function toEntryKey(description: string): string {
+  return description.normalize('NFC').toLowerCase();
+}
+
 export function createEntryId(description: string): string {
   // uuid throws on a string with an unpaired surrogate; TextEncoder replaces it.
-  const bytes = new TextEncoder().encode(description.normalize('NFC').toLowerCase());
+  const bytes = new TextEncoder().encode(toEntryKey(description));
   return createNameUuid(bytes, ID_NAMESPACE);
 }
 
@@ -36,12 +40,11 @@ export function updateQuickfillEntries(
     lastTransactionId: row.id,
   };
   const storedDescription = storedRow?.description ?? '';
-  const previousId = storedDescription === row.description ? id : createEntryId(storedDescription);
-  if (previousId === id) {
+  if (toEntryKey(storedDescription) === toEntryKey(row.description)) {
     return entry?.lastTransactionId === row.id ? [{ ...entry, ...lastUse }] : [];
   }
 
-  const previousEntry = findLiveRecord(table, previousId);
+  const previousEntry = storedRow && findLiveRecord(table, createEntryId(storedDescription));
   const entries = previousEntry ? [removeUse(previousEntry, row.id)] : [];
   if (row.description !== '') {
     const useCount = (entry?.useCount ?? 0) + 1;

@@ -27,23 +27,33 @@ export function findSortedIndex(rows: readonly Transaction[], row: Transaction):
   return lowIndex;
 }
 
+/** Compares a compact array of positions, because reading the rows misses the CPU cache. */
+function sortRows(rows: readonly Transaction[]): Transaction[] {
+  const positions = rows.map(row => row.position);
+  return [...rows.keys()]
+    .sort(
+      (first, second) =>
+        positions[first] - positions[second] || compareRows(rows[first], rows[second]),
+    )
+    .map(index => rows[index]);
+}
+
 export function groupRowsByAccount(table: RecordTable<Transaction>): RowsByAccountId {
   const rowsByAccountId = new Map<string, Transaction[]>();
-  for (const bucket of table) {
-    for (const row of bucket) {
-      if (row.deleted) {
-        continue;
-      }
-      const rows = rowsByAccountId.get(row.accountId);
-      if (rows) {
-        rows.push(row);
-      } else {
-        rowsByAccountId.set(row.accountId, [row]);
-      }
+  table.flat().forEach(row => {
+    if (row.deleted) {
+      return;
     }
-  }
-  rowsByAccountId.forEach(rows => rows.sort(compareRows));
-  return Object.fromEntries(rowsByAccountId);
+    const rows = rowsByAccountId.get(row.accountId);
+    if (rows) {
+      rows.push(row);
+    } else {
+      rowsByAccountId.set(row.accountId, [row]);
+    }
+  });
+  return Object.fromEntries(
+    Array.from(rowsByAccountId, ([accountId, rows]) => [accountId, sortRows(rows)]),
+  );
 }
 
 interface TableUpdate {

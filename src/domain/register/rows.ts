@@ -22,6 +22,29 @@ export function createBlankRow(id: string, accountId: string, date: IsoDate): Tr
   };
 }
 
+/**
+ * Copies `row` into an object with a fixed property order. Rows from spreads and from the server
+ * have many hidden classes, which defeats the inline caches of every loop over a register.
+ */
+export function normalizeRowShape(row: Transaction): Transaction {
+  return {
+    id: row.id,
+    accountId: row.accountId,
+    position: row.position,
+    positionUpdatedAt: row.positionUpdatedAt,
+    date: row.date,
+    description: row.description,
+    deposit: row.deposit,
+    deduction: row.deduction,
+    pending: row.pending,
+    reconciled: row.reconciled,
+    billPaymentId: row.billPaymentId,
+    updatedAt: row.updatedAt,
+    deleted: row.deleted,
+    dirty: row.dirty,
+  };
+}
+
 export function hasAmount(row: Transaction): boolean {
   return row.deposit > 0 || row.deduction > 0;
 }

@@ -1,5 +1,5 @@
 import { buildTransaction } from '../../../dev/samples/builders';
-import { searchRows } from './search';
+import { buildSearchIndex, searchRows } from './search';
 
 const rows = [
   buildTransaction({ description: 'Blue Door Café', deduction: 12_40 }),
@@ -20,5 +20,5 @@ test.each([
   ['45', [3, 1]],
   ['  ', []],
 ])('finds "%s" at indexes %j', (query, expectedIndexes) => {
-  expect(searchRows(rows, query)).toEqual(expectedIndexes);
+  expect(searchRows(buildSearchIndex(rows), query)).toEqual(expectedIndexes);
 });

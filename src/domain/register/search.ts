@@ -14,24 +14,36 @@ function parseAmountRange(query: string): { minimum: Cents; maximum: Cents } | n
   return { minimum: amount.cents, maximum: amount.cents + 10 ** (2 - decimalCount) - 1 };
 }
 
+/** Arrays parallel to the rows, built once so that a keystroke does not fold every description. */
+interface SearchIndex {
+  descriptions: string[];
+  netAmounts: Cents[];
+}
+
+export function buildSearchIndex(rows: readonly Transaction[]): SearchIndex {
+  const foldedDescriptions = new Map<string, string>();
+  const index: SearchIndex = { descriptions: [], netAmounts: [] };
+  for (const { description, deposit, deduction } of rows) {
+    const foldedDescription = foldedDescriptions.get(description) ?? foldText(description);
+    foldedDescriptions.set(description, foldedDescription);
+    index.descriptions.push(foldedDescription);
+    index.netAmounts.push(deposit - deduction);
+  }
+  return index;
+}
+
 /** Returns the indexes of the rows that match `query` by description or amount, last row first. */
-export function searchRows(rows: readonly Transaction[], query: string): number[] {
+export function searchRows({ descriptions, netAmounts }: SearchIndex, query: string): number[] {
   const text = foldText(normalizeDescription(query));
   const rowIndexes: number[] = [];
   if (text === '') {
     return rowIndexes;
   }
   const range = parseAmountRange(text);
-  const matchByDescription = new Map<string, boolean>();
-  for (let rowIndex = rows.length - 1; rowIndex >= 0; rowIndex--) {
-    const { description, deposit, deduction } = rows[rowIndex];
-    let isDescriptionMatch = matchByDescription.get(description);
-    if (isDescriptionMatch === undefined) {
-      isDescriptionMatch = foldText(description).includes(text);
-      matchByDescription.set(description, isDescriptionMatch);
-    }
-    const amount = deposit + deduction;
-    if (isDescriptionMatch || (range && amount >= range.minimum && amount <= range.maximum)) {
+  for (let rowIndex = descriptions.length - 1; rowIndex >= 0; rowIndex--) {
+    const amount = Math.abs(netAmounts[rowIndex]);
+    const isAmountMatch = range !== null && amount >= range.minimum && amount <= range.maximum;
+    if (isAmountMatch || descriptions[rowIndex].includes(text)) {
       rowIndexes.push(rowIndex);
     }
   }

@@ -35,6 +35,7 @@ export function useRowScrolling(
   }
 
   const [initialOffset] = useState(() => calculateTargetOffset(endOffset, true));
+  const [hasReachedTop, setHasReachedTop] = useState(false);
   const listRef = useRef<FlatList<Transaction>>(null);
   const scrollRef = useRef({ offset: 0, isAtEnd: true });
   /** A requested offset, kept until the native content has grown enough to reach it. */
@@ -62,8 +63,8 @@ export function useRowScrolling(
   const initialIndex = Math.floor((initialOffset - layout.openingRowHeight) / layout.rowHeight);
   return {
     ref: listRef,
-    // A list that is too short to scroll never draws the rows before its initial index.
-    initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
+    // A list that rests at offset 0 can fail to draw the rows before its initial index.
+    initialScrollIndex: initialIndex > 0 && !hasReachedTop ? initialIndex : undefined,
     // With this prop, FlatList does not scroll to the top edge of the initial row by itself.
     contentOffset: { x: 0, y: initialOffset },
     scrollEventThrottle: 16,
@@ -75,6 +76,9 @@ export function useRowScrolling(
       const maxOffset = contentSize.height - viewportHeight;
       if ((pendingOffsetRef.current ?? 0) <= maxOffset + 1) {
         pendingOffsetRef.current = null;
+      }
+      if (contentOffset.y <= 0) {
+        setHasReachedTop(true);
       }
       const finalOffset = pendingOffsetRef.current ?? contentOffset.y;
       scrollRef.current = { offset: contentOffset.y, isAtEnd: finalOffset >= endOffset - 1 };

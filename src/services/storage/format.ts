@@ -45,14 +45,16 @@ export function serializeChanges(
   }
   const savedTables = savedSnapshot?.tables ?? EMPTY_TABLES;
   for (const name of COLLECTION_NAMES) {
-    if (tables[name] === savedTables[name]) {
+    const table = tables[name];
+    const savedTable = savedTables[name];
+    if (table === savedTable) {
       continue;
     }
-    BUCKET_KEYS.forEach((key, bucketIndex) => {
-      if (tables[name][bucketIndex] !== savedTables[name][bucketIndex]) {
-        entries[key] ??= serializeBucket(tables, bucketIndex);
+    for (let bucketIndex = 0; bucketIndex < table.length; bucketIndex++) {
+      if (!Object.is(table[bucketIndex], savedTable[bucketIndex])) {
+        entries[BUCKET_KEYS[bucketIndex]] ??= serializeBucket(tables, bucketIndex);
       }
-    });
+    }
   }
   return entries;
 }

@@ -1,6 +1,6 @@
 import { findLiveRecord } from '../../domain/records/tables';
-import { calculateRunningBalances, type RegisterTotals } from '../../domain/register/balances';
 import { mergeDrafts } from '../../domain/register/drafts';
+import { calculateLedger, type Ledger } from '../../domain/register/ledger';
 import { findSuggestions } from '../../domain/register/quickfill';
 import { findStatementHint } from '../../domain/register/statement';
 import type { Cents, Transaction } from '../../types/records';
@@ -13,7 +13,7 @@ import {
 } from '../slices/register';
 import { selectStatementBalance } from '../slices/statements';
 import type { RootState } from '../types';
-import { selectOpeningBalance, selectRows, selectTotals } from './accounts';
+import { selectOpeningBalance, selectRows } from './accounts';
 import { createLruSelector } from './createLruSelector';
 
 export function selectSavedRows(state: RootState): readonly Transaction[] {
@@ -24,21 +24,30 @@ export function selectRegisterOpeningBalance(state: RootState): Cents {
   return selectOpeningBalance(state, selectRegisterAccountId(state));
 }
 
-export function selectRegisterTotals(state: RootState): RegisterTotals {
-  return selectTotals(state, selectRegisterAccountId(state));
-}
-
 /** Selects the saved rows and the drafts of the open register, in display order. */
 export const selectDisplayedRows = createLruSelector(
   [selectSavedRows, selectDrafts, state => selectTables(state).transactions],
   mergeDrafts,
 );
 
-/** Selects the balances, parallel to `selectDisplayedRows`. */
-export const selectRunningBalances = createLruSelector(
+let previousLedger: Ledger | undefined;
+
+const selectLedger = createLruSelector(
   [selectRegisterOpeningBalance, selectDisplayedRows],
-  calculateRunningBalances,
+  (openingBalance, rows) => {
+    previousLedger = calculateLedger(openingBalance, rows, previousLedger);
+    return previousLedger;
+  },
 );
+
+/** Selects the balances, parallel to `selectDisplayedRows`. */
+export function selectRunningBalances(state: RootState): Ledger['balances'] {
+  return selectLedger(state).balances;
+}
+
+export function selectRegisterTotals(state: RootState): Ledger['totals'] {
+  return selectLedger(state).totals;
+}
 
 export const selectSelectedRow = createLruSelector(
   [selectSelectedRowId, selectDrafts, state => selectTables(state).transactions],

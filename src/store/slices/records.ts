@@ -5,6 +5,7 @@ import {
   updateRowsByAccount,
   type RowsByAccountId,
 } from '../../domain/register/rowOrder';
+import { normalizeRowShape } from '../../domain/register/rows';
 import type { ChangeSet } from '../../types/records';
 import { hydrateState } from '../hydration';
 
@@ -21,11 +22,12 @@ function createState(tables: RecordTables, rowsByAccountId: RowsByAccountId): Re
 
 function reduceChanges(draft: Draft<RecordsState>, action: PayloadAction<ChangeSet>): RecordsState {
   const state = original(draft) as RecordsState;
-  const tables = applyChangeSet(state.tables, action.payload);
+  const changedRows = action.payload.transactions?.map(normalizeRowShape) ?? [];
+  const tables = applyChangeSet(state.tables, { ...action.payload, transactions: changedRows });
   const rowsByAccountId = updateRowsByAccount(state.rowsByAccountId, {
     previousTable: state.tables.transactions,
     nextTable: tables.transactions,
-    changedRows: action.payload.transactions ?? [],
+    changedRows,
   });
   return createState(tables, rowsByAccountId);
 }

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { updateLinkedPayment } from '../../domain/paymentLinks';
 import { findLiveRecord } from '../../domain/records/tables';
-import { extractDrafts, toSavedIndex } from '../../domain/register/drafts';
+import { anchorDrafts, toSavedIndex } from '../../domain/register/drafts';
 import { insertRowAt, moveRowTo } from '../../domain/register/positions';
 import { updateQuickfillEntries } from '../../domain/register/quickfill';
 import { createBlankRow, hasAmount, toggleRowFlag, type RowFlag } from '../../domain/register/rows';
@@ -38,7 +38,7 @@ export function insertDraft(location: InsertLocation): AppThunk {
     const date = neighborRow?.date ?? selectToday(state);
     const row = createBlankRow(createUuid(), selectRegisterAccountId(state), date);
     rows.splice(index, 0, row);
-    dispatch(setDrafts(extractDrafts(rows)));
+    dispatch(setDrafts(anchorDrafts(rows, [...selectDrafts(state), { row }])));
     dispatch(setSelectedRow(row.id));
   };
 }
@@ -72,16 +72,23 @@ export function updateSelectedRow(updateRow: (row: Transaction) => Transaction):
       return;
     }
 
+    if (!hasAmount(row)) {
+      dispatch(
+        setDrafts(
+          selectDrafts(state).map(draft => (draft.row === selectedRow ? { ...draft, row } : draft)),
+        ),
+      );
+      return;
+    }
+
     const index = selectSelectedIndex(state);
     const rows = selectDisplayedRows(state).slice();
     rows[index] = row;
-    const drafts = extractDrafts(rows);
+    const drafts = anchorDrafts(rows, selectDrafts(state));
+    const savedIndex = toSavedIndex(rows, drafts, index);
+    const [newRow, ...renumberedRows] = insertRowAt(selectSavedRows(state), savedIndex, row);
     dispatch(setDrafts(drafts));
-    if (hasAmount(row)) {
-      const savedIndex = toSavedIndex(rows, drafts, index);
-      const [newRow, ...renumberedRows] = insertRowAt(selectSavedRows(state), savedIndex, row);
-      dispatch(commitRow(newRow, renumberedRows));
-    }
+    dispatch(commitRow(newRow, renumberedRows));
   };
 }
 
@@ -100,7 +107,7 @@ export function moveSelectedRow(targetIndex: number, gestureId?: string): AppThu
     }
     const [row] = rows.splice(sourceIndex, 1);
     rows.splice(targetIndex, 0, row);
-    const drafts = selectDrafts(state).length > 0 ? extractDrafts(rows) : [];
+    const drafts = anchorDrafts(rows, selectDrafts(state));
     dispatch(setDrafts(drafts));
     if (hasAmount(row)) {
       const savedRows = selectSavedRows(state);
