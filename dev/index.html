@@ -28,7 +28,7 @@
         scrollbar-width: none;
       }
       /* With `?keyboard`, a focused input takes the room of an on-screen keyboard. */
-      body.keyboard:has(input:focus, textarea:focus) {
+      body.keyboard:has(input:not([type='checkbox']):focus, textarea:focus) {
         #root {
           height: calc(100% - var(--keyboard-height) + var(--bottom-inset));
         }

@@ -30,9 +30,8 @@ export function useFocusScrolling(): FocusScrolling {
     }
     field.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minimumOffset = top + height + FIELD_CLEARANCE - viewportRef.current.height;
-      if (minimumOffset > viewportRef.current.offset) {
-        scrollViewRef.current?.scrollTo({ y: Math.min(minimumOffset, top) });
-      }
+      const offset = Math.min(Math.max(viewportRef.current.offset, minimumOffset), top);
+      scrollViewRef.current?.scrollTo({ y: offset });
     });
   }, []);
 

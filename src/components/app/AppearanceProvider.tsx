@@ -4,6 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { DARK_PALETTE, LIGHT_PALETTE } from '../../constants/colors';
 import { ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../constants/metrics';
 import { DisplayContext, type Display } from '../../hooks/useDisplay';
+import { KeyboardVisibilityContext, useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { PaletteContext } from '../../hooks/useTheme';
 
 const MIN_TALL_WINDOW_HEIGHT = 500;
@@ -22,6 +23,7 @@ function useIsReduceMotionEnabled(): boolean {
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const isDark = useColorScheme() === 'dark';
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { fontScale } = useWindowDimensions();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -42,7 +44,9 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   return (
     <PaletteContext value={isDark ? DARK_PALETTE : LIGHT_PALETTE}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <DisplayContext value={display}>{children}</DisplayContext>
+      <DisplayContext value={display}>
+        <KeyboardVisibilityContext value={isKeyboardVisible}>{children}</KeyboardVisibilityContext>
+      </DisplayContext>
     </PaletteContext>
   );
 }

@@ -11,17 +11,11 @@ const DIGIT_WIDTH = 0.63;
 const HERO_DIGIT_WIDTH = 0.72;
 const SEPARATOR_WIDTH = 0.3;
 
-/** Returns the font size, at most that of `variant` × `fontScale`, at which `text` fits. */
-export function fitFontSize(
-  text: string,
-  variant: TextVariant,
-  maxWidth: number,
-  fontScale: number,
-): number {
+/** Returns an upper bound of the width of `text`, in em. */
+export function estimateTextWidth(text: string, variant: TextVariant): number {
   const digitCount = text.replace(/[., /]/g, '').length;
   const digitWidth = variant === 'hero' ? HERO_DIGIT_WIDTH : DIGIT_WIDTH;
-  const textWidth = digitCount * digitWidth + (text.length - digitCount) * SEPARATOR_WIDTH;
-  return Math.min(TEXT_STYLES[variant].fontSize * fontScale, maxWidth / textWidth);
+  return digitCount * digitWidth + (text.length - digitCount) * SEPARATOR_WIDTH;
 }
 
 interface NumberTextProps extends AppTextProps {
@@ -44,7 +38,8 @@ export function NumberText({
 }: NumberTextProps): ReactNode {
   const display = useDisplay();
   const fontScale = Math.min(display.fontScale, maxFontSizeMultiplier ?? 2);
-  const fontSize = fitFontSize(text, variant, maxWidth ?? display.contentWidth * 0.45, fontScale);
+  const fittingSize = (maxWidth ?? display.contentWidth * 0.45) / estimateTextWidth(text, variant);
+  const fontSize = Math.min(TEXT_STYLES[variant].fontSize * fontScale, fittingSize);
   const lineHeight = TEXT_STYLES[variant].lineHeight * fontScale;
   return (
     <AppText

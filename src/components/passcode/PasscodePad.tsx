@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(palette => ({
   prompt: { alignItems: 'center', width: 320 },
   title: { marginTop: 22, marginBottom: 6 },
   // Two lines are reserved, so that the keypad stays still when the message changes.
-  message: { minHeight: 42, marginBottom: -8 },
+  message: { minHeight: 42, marginBottom: -4 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

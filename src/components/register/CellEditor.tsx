@@ -10,16 +10,23 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { selectActiveCell, selectSuggestions } from '../../store/selectors/register';
 import { selectSelectedRowId, setCellText } from '../../store/slices/register';
 import { openAmountCell } from '../../store/thunks/cells';
-import { fitFontSize } from '../common/NumberText';
+import { estimateTextWidth } from '../common/NumberText';
 import { AppTextInput } from '../forms/AppTextInput';
 import { CellError } from './CellError';
-import { PANEL_MARGIN, type GridLayout } from './gridLayout';
+import { PANEL_MARGIN, type CellFrame, type GridLayout } from './gridLayout';
 import { SuggestionList } from './SuggestionList';
 
 /** The height under the edited row for its suggestions or error message. */
 export const PanelHeightContext = createContext(0);
 
 const INPUT_INSET = 7;
+
+/** Extends `frame` to the left, so that a long amount stays whole while it is typed. */
+function widenFrame(frame: CellFrame, minWidth: number): CellFrame {
+  const right = frame.left + frame.width;
+  const width = Math.min(right, Math.max(frame.width, minWidth));
+  return { ...frame, left: right - width, width };
+}
 
 function renderTextInput(props: TextInputProps): ReactNode {
   return <AppTextInput {...props} />;
@@ -49,10 +56,9 @@ export function CellEditor({ rowId, rowNumber, column, layout }: Props): ReactNo
   }
 
   const isDescription = column === 'description';
-  const frame = layout.frames[column];
-  const fontSize = isDescription
-    ? TEXT_STYLES.body.fontSize * layout.fontScale
-    : Math.max(10, fitFontSize(cell.text, 'body', frame.width - INPUT_INSET - 4, layout.fontScale));
+  const fontSize = TEXT_STYLES.body.fontSize * layout.fontScale;
+  const textWidth = isDescription ? 0 : estimateTextWidth(cell.text, 'body') * fontSize;
+  const frame = widenFrame(layout.frames[column], textWidth + 2 * INPUT_INSET);
   const panelFrame = {
     top: layout.rowHeight + PANEL_MARGIN,
     left: layout.frames.description.left,

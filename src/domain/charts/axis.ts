@@ -1,11 +1,12 @@
 import type { Cents } from '../../types/records';
-import { formatAmount } from '../money';
+import { groupThousands } from '../money';
 
 const MIN_STEP: Cents = 1_00;
 const LABEL_UNITS = [
-  { divisor: 1e9, suffix: 'B' },
-  { divisor: 1e6, suffix: 'M' },
-  { divisor: 1e3, suffix: 'k' },
+  { divisor: 1_000_000_000_00, suffix: 'B' },
+  { divisor: 1_000_000_00, suffix: 'M' },
+  { divisor: 1000_00, suffix: 'k' },
+  { divisor: MIN_STEP, suffix: '' },
 ];
 
 export interface AxisTick {
@@ -31,15 +32,11 @@ export function calculateAxisTicks(values: readonly Cents[], intervalCount: numb
   const firstTick = Math.floor(minimum / step) * step;
   const lastTick = Math.max(Math.ceil(maximum / step) * step, firstTick + step);
 
-  // A unit is used only if it labels every tick exactly with one decimal.
-  const largestMagnitude = Math.max(-firstTick, lastTick);
-  const { divisor, suffix } = LABEL_UNITS.find(
-    unit => largestMagnitude >= unit.divisor * 100 && step >= unit.divisor * 10,
-  ) ?? { divisor: 1, suffix: '' };
+  const [{ divisor, suffix }] = LABEL_UNITS.filter(unit => unit.divisor <= step);
 
   return Array.from({ length: (lastTick - firstTick) / step + 1 }, (_, index) => {
     const value = firstTick + index * step;
-    const digits = formatAmount(value / divisor).replace(/\.00$|0$/, '');
+    const digits = groupThousands(value / divisor).replace('-', '−');
     return { value, label: value === 0 ? '0' : digits + suffix };
   });
 }
