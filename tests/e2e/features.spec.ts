@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import { BrowserApp, test } from '../helpers/browserApp';
 import { toCalculatorKeyLabels } from '../helpers/calculatorKeys';
 import { createCredentials } from '../helpers/credentials';
@@ -53,22 +52,14 @@ test('acceptance 9: five wrong passcodes disable input for 30 seconds', async ({
   await expect(app.getButton('1')).toBeEnabled();
 });
 
-test('acceptance 10: the export has a header and quotes a comma', async ({ app, page }) => {
+test('acceptance 10: the export has a header and quotes a comma', async ({ app }) => {
   await app.openApp('seed=none');
   await app.addAccount('Checking', '100');
   await app.openRegister('Checking');
   await app.addRow('Rent, May', '50');
   await app.pressButtons('Back');
-  await app.openScreen('Settings');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    app.pressButtons(/^Export CSV/, /^Accounts, /),
-  ]);
-
-  expect(await readFile(await download.path(), 'utf8')).toMatch(
-    /^\uFEFFRecord,Account,.*,"Rent, May",/s,
-  );
+  expect(await app.exportCsv('Accounts')).toMatch(/^\uFEFFRecord,Account,.*,"Rent, May",/s);
 });
 
 test('acceptance 11: an offline edit reaches a device that synced in the meantime', async ({

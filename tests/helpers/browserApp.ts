@@ -1,4 +1,5 @@
 import { expect, test as baseTest, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 type Name = string | RegExp;
 
@@ -63,8 +64,11 @@ export class BrowserApp {
     await this.page.getByRole('link', { name }).click();
   }
 
-  async addAccount(name: string, openingBalance: string) {
+  async addAccount(name: string, openingBalance: string, type?: string) {
     await this.pressButtons('Add account');
+    if (type) {
+      await this.chooseOption('Type', type);
+    }
     await this.getField('Name').fill(name);
     await this.getField('Opening balance').fill(openingBalance);
     await this.pressButtons('Save');
@@ -96,6 +100,14 @@ export class BrowserApp {
     await this.getField('Payee').fill(payee);
     await this.getField('Amount due').fill(amount);
     await this.pressButtons(/^Due date/, dayName, 'Save');
+  }
+
+  /** Starts on a drawer screen, and resolves to the content of the file. */
+  async exportCsv(scope: string) {
+    await this.openScreen('Settings');
+    const download = this.page.waitForEvent('download');
+    await this.pressButtons(/^Export CSV/, new RegExp(`^${scope}, `));
+    return readFile(await (await download).path(), 'utf8');
   }
 
   /** Starts on Settings. */

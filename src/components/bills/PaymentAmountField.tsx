@@ -1,8 +1,7 @@
-import { useContext, useRef, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { FONTS } from '../../constants/textStyles';
-import { FieldFocusContext } from '../../hooks/useFocusScrolling';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -10,41 +9,35 @@ import { AppTextInput } from '../forms/AppTextInput';
 import { useFieldStyles } from '../forms/fieldStyles';
 import { FieldError } from '../forms/LabeledGroup';
 import type { FieldProps } from '../forms/types';
+import { useTextField } from '../forms/useTextField';
 
 const MAX_LARGE_TEXT_LENGTH = 10;
 
-export function PaymentAmountField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  validate,
-}: FieldProps<Values>): ReactNode {
+export function PaymentAmountField<Values extends FieldValues>(
+  props: FieldProps<Values>,
+): ReactNode {
   const styles = useStyles();
-  const { invalidBox } = useFieldStyles();
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
-  const containerRef = useRef<View>(null);
-  const reportFocus = useContext(FieldFocusContext);
+  const { focusedBox, invalidBox } = useFieldStyles();
+  const { inputProps, containerRef, errorMessage, isFocused } = useTextField(props);
+  const isLong = (inputProps.value?.length ?? 0) > MAX_LARGE_TEXT_LENGTH;
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
-      <Card style={[styles.card, fieldState.error && invalidBox]}>
+      <Card
+        style={[styles.card, isFocused && focusedBox, errorMessage !== undefined && invalidBox]}
+      >
         <AppText variant="secondary" color="onSurfaceVariant" isCentered>
-          {label}
+          {props.label}
         </AppText>
         <AppTextInput
-          ref={field.ref}
-          aria-label={label}
+          {...inputProps}
           allowFontScaling={false}
           keyboardType="decimal-pad"
           placeholder="0.00"
           selectTextOnFocus
-          value={field.value}
-          onChangeText={field.onChange}
-          onFocus={() => reportFocus(containerRef.current)}
-          onBlur={() => reportFocus(null)}
-          style={[styles.input, field.value.length > MAX_LARGE_TEXT_LENGTH && styles.longInput]}
+          style={[styles.input, isLong && styles.longInput]}
         />
       </Card>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={errorMessage} />
     </View>
   );
 }

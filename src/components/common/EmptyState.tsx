@@ -11,7 +11,7 @@ interface Props {
   title: string;
   message: string;
   tone?: Tone;
-  /** A short window is always compact. */
+  /** Shrinks the icon, or omits it in a short window, to fit above the keyboard. */
   isCompact?: boolean;
   /** Action buttons. */
   children?: ReactNode;
@@ -25,10 +25,13 @@ export function EmptyState({
   isCompact = false,
   children,
 }: Props): ReactNode {
-  const isShort = useDisplay().isShortWindow || isCompact;
+  const { isShortWindow } = useDisplay();
+  const isShort = isShortWindow || isCompact;
   return (
     <View style={[styles.container, isShort && styles.shortContainer]}>
-      <IconTile icon={icon} tone={tone} size={isShort ? 'medium' : 'extraLarge'} />
+      {!(isShortWindow && isCompact) && (
+        <IconTile icon={icon} tone={tone} size={isShort ? 'medium' : 'extraLarge'} />
+      )}
       <AppText role="heading" variant="headline" isCentered style={!isShort && styles.title}>
         {title}
       </AppText>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/colors';
 import { useDisplay } from '../../hooks/useDisplay';
 import type { IconName } from '../icons/Icon';
+import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { PillButton } from './PillButton';
-import { SheetHeader } from './SheetHeader';
 
 export interface Prompt<Choice> {
   icon: IconName;
@@ -36,7 +37,12 @@ export function PromptSheet<Choice>({
   return (
     <>
       {!isShortWindow && <IconTile icon={icon} tone={tone} size="medium" />}
-      <SheetHeader title={title} message={message} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="headline">
+          {title}
+        </AppText>
+        <AppText color="onSurfaceVariant">{message}</AppText>
+      </View>
       {choices.map(({ label, value }, index) => (
         <PillButton
           key={label}
@@ -53,3 +59,5 @@ export function PromptSheet<Choice>({
     </>
   );
 }
+
+const styles = StyleSheet.create({ text: { gap: 8, marginTop: 4, marginBottom: 8 } });

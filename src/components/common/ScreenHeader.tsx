@@ -35,11 +35,15 @@ export function ScreenHeader({
         />
       )}
       <View style={[styles.titles, isShortWindow && styles.inlineTitles]}>
-        <CellText role="heading" variant="screenTitle" style={styles.text}>
+        <CellText role="heading" variant="screenTitle" style={styles.title}>
           {title}
         </CellText>
         {typeof subtitle === 'string' ? (
-          <CellText variant="secondary" color="onSurfaceVariant" style={styles.text}>
+          <CellText
+            variant="secondary"
+            color="onSurfaceVariant"
+            style={isShortWindow && styles.inlineSubtitle}
+          >
             {subtitle}
           </CellText>
         ) : (
@@ -54,5 +58,6 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   titles: { flex: 1, marginLeft: 4 },
   inlineTitles: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flexShrink: 1 },
+  title: { flexShrink: 1 },
+  inlineSubtitle: { flex: 1 },
 });

@@ -1,12 +1,12 @@
-import { useContext, useRef, useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
-import { FieldFocusContext } from '../../hooks/useFocusScrolling';
 import { AppTextInput } from './AppTextInput';
 import { useFieldStyles } from './fieldStyles';
 import { LabeledGroup } from './LabeledGroup';
 import type { FieldProps } from './types';
+import { useTextField } from './useTextField';
 import { validateNotes } from './validators';
 
 export interface TextFieldProps<Values extends FieldValues>
@@ -20,33 +20,28 @@ export function TextField<Values extends FieldValues>({
   label,
   validate,
   trailing,
-  ...inputProps
+  ...textInputProps
 }: TextFieldProps<Values>): ReactNode {
   const styles = useFieldStyles();
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
-  const [isFocused, setIsFocused] = useState(false);
-  const groupRef = useRef<View>(null);
-  const reportFocus = useContext(FieldFocusContext);
-
-  function handleFocusChange(hasFocus: boolean): void {
-    setIsFocused(hasFocus);
-    reportFocus(hasFocus ? groupRef.current : null);
-  }
-
+  const { inputProps, containerRef, errorMessage, isFocused } = useTextField({
+    control,
+    name,
+    label,
+    validate,
+  });
   return (
-    <LabeledGroup ref={groupRef} label={label} errorMessage={fieldState.error?.message}>
+    <LabeledGroup ref={containerRef} label={label} errorMessage={errorMessage}>
       <View
-        style={[styles.box, isFocused && styles.focusedBox, fieldState.error && styles.invalidBox]}
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          errorMessage !== undefined && styles.invalidBox,
+        ]}
       >
         <AppTextInput
+          {...textInputProps}
           {...inputProps}
-          ref={field.ref}
-          aria-label={label}
-          value={field.value}
-          onChangeText={field.onChange}
-          onFocus={() => handleFocusChange(true)}
-          onBlur={() => handleFocusChange(false)}
-          style={[styles.text, styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[styles.text, styles.input, textInputProps.multiline && styles.multilineInput]}
         />
         {trailing}
       </View>

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectDisplayedRows, selectSelectedIndex } from '../../store/selectors/register';
 import { moveSelectedRow } from '../../store/thunks/rows';
-import { SheetActions } from '../common/SheetActions';
-import { SheetHeader } from '../common/SheetHeader';
+import { FormSheet } from '../forms/FormSheet';
 import { TextField } from '../forms/TextField';
 
 /** Accepts `12`, `#12` and `1,200`; returns NaN for anything else. */
@@ -33,11 +32,12 @@ export function MoveRowSheet({ onClose }: { onClose: () => void }): ReactNode {
   });
 
   return (
-    <>
-      <SheetHeader
-        title={t('register.move.title', { rowNumber: sourceIndex + 1 })}
-        message={t('register.move.message')}
-      />
+    <FormSheet
+      title={t('register.move.title', { rowNumber: sourceIndex + 1 })}
+      submitLabel={t('register.move.submit')}
+      onSubmit={submitForm}
+      onCancel={onClose}
+    >
       <TextField
         autoFocus
         control={control}
@@ -48,11 +48,6 @@ export function MoveRowSheet({ onClose }: { onClose: () => void }): ReactNode {
         validate={validateRowNumber}
         onSubmitEditing={() => submitForm()}
       />
-      <SheetActions
-        submitLabel={t('register.move.submit')}
-        onSubmit={submitForm}
-        onCancel={onClose}
-      />
-    </>
+    </FormSheet>
   );
 }

@@ -5,9 +5,8 @@ import { formatPlainAmount } from '../../domain/money';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectStatementBalance, setStatementBalance } from '../../store/slices/statements';
 import type { Account } from '../../types/records';
-import { AppText } from '../common/AppText';
-import { SheetActions } from '../common/SheetActions';
 import { applyBalanceSign, BalanceSignControl, getBalanceSign } from '../forms/BalanceSignControl';
+import { FormSheet } from '../forms/FormSheet';
 import { AmountField } from '../forms/TextField';
 import { readAmount, validateAmount } from '../forms/validators';
 
@@ -35,10 +34,12 @@ export function StatementSheet({ account, onClose }: Props): ReactNode {
   });
 
   return (
-    <>
-      <AppText role="heading" variant="headline">
-        {t('register.statement.title')}
-      </AppText>
+    <FormSheet
+      title={t('register.statement.title')}
+      submitLabel={t('register.statement.start')}
+      onSubmit={submitForm}
+      onCancel={onClose}
+    >
       <AmountField
         autoFocus
         control={control}
@@ -48,11 +49,6 @@ export function StatementSheet({ account, onClose }: Props): ReactNode {
         onSubmitEditing={() => submitForm()}
       />
       <BalanceSignControl value={signField.value} onChange={signField.onChange} />
-      <SheetActions
-        submitLabel={t('register.statement.start')}
-        onSubmit={submitForm}
-        onCancel={onClose}
-      />
-    </>
+    </FormSheet>
   );
 }

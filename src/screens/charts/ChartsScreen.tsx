@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CHART_MODES, type ChartMode } from '../../components/charts/chartModes';
 import { ChartPanel } from '../../components/charts/ChartPanel';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
@@ -8,6 +9,7 @@ import { Select } from '../../components/forms/Select';
 import type { PeriodUnit } from '../../domain/charts/periods';
 import { toChartEntry } from '../../domain/charts/series';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useDisplay } from '../../hooks/useDisplay';
 import { selectAccounts, selectRows } from '../../store/selectors/accounts';
 import { selectBills, selectPayments } from '../../store/selectors/bills';
 
@@ -15,6 +17,7 @@ const ALL_PAYEES = 'all';
 
 export function ChartsScreen(): ReactNode {
   const { t } = useTranslation();
+  const { isShortWindow } = useDisplay();
   const [mode, setMode] = useState<ChartMode>('account');
   const [unit, setUnit] = useState<PeriodUnit>('month');
   const [accountId, setAccountId] = useState('');
@@ -33,15 +36,23 @@ export function ChartsScreen(): ReactNode {
   );
   const isAccountMode = mode === 'account';
 
+  const modeControl = (
+    <SegmentedControl
+      label={t('charts.mode')}
+      values={CHART_MODES}
+      selectedValue={mode}
+      getLabel={value => t(`charts.modes.${value}`)}
+      onChange={setMode}
+    />
+  );
+
   return (
-    <ScrollScreen title={t('charts.title')} navigationButton="drawer">
-      <SegmentedControl
-        label={t('charts.mode')}
-        values={CHART_MODES}
-        selectedValue={mode}
-        getLabel={value => t(`charts.modes.${value}`)}
-        onChange={setMode}
-      />
+    <ScrollScreen
+      title={t('charts.title')}
+      navigationButton="drawer"
+      actions={isShortWindow && <View style={styles.headerControl}>{modeControl}</View>}
+    >
+      {!isShortWindow && modeControl}
       {isAccountMode && account && (
         <Select
           label={t('charts.modes.account')}
@@ -72,3 +83,5 @@ export function ChartsScreen(): ReactNode {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ headerControl: { flex: 1 } });
