@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import memoize from 'lodash-es/memoize';
+import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 import { AppearanceProvider } from './src/components/app/AppearanceProvider';
@@ -13,12 +14,14 @@ import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Services } from './src/services/types';
 import { createAppStore } from './src/store';
 
+// Android remounts the app when it recreates the Activity; two stores would overwrite each other.
+const getStore = memoize(createAppStore);
+
 /** The entry point supplies `services` and the safe-area provider. */
 export function App({ services }: { services: Services }): ReactNode {
-  const [store] = useState(() => createAppStore(services));
   return (
     <ServicesContext value={services}>
-      <Provider store={store}>
+      <Provider store={getStore(services)}>
         <I18nextProvider i18n={i18n}>
           <AppearanceProvider>
             <StartupGate>

@@ -1,6 +1,7 @@
 import notifee from '@notifee/react-native';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
+import { deviceServices } from './src/services/device';
 
 // Only the native libraries are replaced; the entry point and its adapters are real.
 jest.mock(
@@ -25,13 +26,25 @@ jest.mock('react-native-keychain', () => ({
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('./index');
 
-test('the release entry point starts a fresh install on the empty Accounts screen', async () => {
+function renderRootComponent() {
   jest.useFakeTimers();
   notifee.getInitialNotification.mockResolvedValue(null);
   const [, getRootComponent] = registerComponent.mock.calls.find(([name]) => name === 'Checkleaf');
   const RootComponent = getRootComponent();
-
   render(<RootComponent />);
+  return screen.findByText('No accounts yet');
+}
 
-  expect(await screen.findByText('No accounts yet')).toBeVisible();
+test('the release entry point starts a fresh install on the empty Accounts screen', async () => {
+  expect(await renderRootComponent()).toBeVisible();
+});
+
+test('a remount reuses the store instead of loading a second one', async () => {
+  await renderRootComponent();
+  screen.unmount();
+  const getMany = jest.spyOn(deviceServices.keyValueStore, 'getMany');
+
+  await renderRootComponent();
+
+  expect(getMany).not.toHaveBeenCalled();
 });

@@ -17,6 +17,11 @@ export function useDeviceEvents(): void {
     dispatch(setAppState(appState));
   });
 
+  // A recreated Android Activity becomes active before this hook subscribes again.
+  useEffect(() => {
+    dispatch(setAppState('active'));
+  }, [dispatch]);
+
   useEffect(
     () => connectivity.subscribe(isConnected => dispatch(setConnectivity(isConnected))),
     [connectivity, dispatch],

@@ -1,7 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from './usePrompt';
+import { useDiscardGuard } from './useDiscardGuard';
 
 /**
  * Asks before a changed form is discarded. Returns a function that runs `saveAndNavigate` at most
@@ -9,25 +8,8 @@ import { useConfirmation } from './usePrompt';
  */
 export function useFormExit(isDirty: boolean): (saveAndNavigate: () => void) => void {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const askConfirmation = useConfirmation();
   const hasSavedRef = useRef(false);
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    const canLeave =
-      hasSavedRef.current ||
-      (await askConfirmation({
-        icon: 'triangleAlert',
-        tone: 'error',
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-      }));
-    if (canLeave) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard(isDirty, () => (hasSavedRef.current ? null : t('common.discard.message')));
 
   return saveAndNavigate => {
     if (!hasSavedRef.current) {

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useDisplay } from '../hooks/useDisplay';
 import { useServices } from '../hooks/useServices';
 import { useSheet } from '../hooks/useSheet';
@@ -55,31 +56,36 @@ export function AppNavigator(): ReactNode {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isAnimated ? 'default' : 'none' }}
-      >
-        {/* The closing drawer is the transition between its screens. */}
-        <Stack.Group screenOptions={{ animation: 'none', gestureEnabled: false }}>
-          <Stack.Screen name="Accounts" component={AccountsScreen} />
-          <Stack.Screen name="Bills" component={BillsScreen} />
-          <Stack.Screen name="Calendar" component={CalendarScreen} />
-          <Stack.Screen name="Charts" component={ChartsScreen} />
-          <Stack.Screen name="Calculator" component={CalculatorScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-        </Stack.Group>
-        <Stack.Screen name="Register" component={RegisterScreen} />
-        <Stack.Screen name="AccountForm" component={AccountFormScreen} />
-        <Stack.Screen name="AccountNotes" component={AccountNotesScreen} />
-        <Stack.Screen name="BillDetail" component={BillDetailScreen} />
-        <Stack.Screen name="BillForm" component={BillFormScreen} />
-        <Stack.Screen name="PaymentForm" component={PaymentFormScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="PasscodeForm" component={PasscodeFormScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
-        <Stack.Screen name="SyncAccount" component={SyncAccountScreen} />
-        <Stack.Screen name="DeleteBackup" component={DeleteBackupScreen} />
-      </Stack.Navigator>
+      {/* One instance for all screens: a new one would miss a keyboard that is already open. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isAnimated ? 'default' : 'none' }}
+        >
+          {/* The closing drawer is the transition between its screens. */}
+          <Stack.Group screenOptions={{ animation: 'none', gestureEnabled: false }}>
+            <Stack.Screen name="Accounts" component={AccountsScreen} />
+            <Stack.Screen name="Bills" component={BillsScreen} />
+            <Stack.Screen name="Calendar" component={CalendarScreen} />
+            <Stack.Screen name="Charts" component={ChartsScreen} />
+            <Stack.Screen name="Calculator" component={CalculatorScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </Stack.Group>
+          <Stack.Screen name="Register" component={RegisterScreen} />
+          <Stack.Screen name="AccountForm" component={AccountFormScreen} />
+          <Stack.Screen name="AccountNotes" component={AccountNotesScreen} />
+          <Stack.Screen name="BillDetail" component={BillDetailScreen} />
+          <Stack.Screen name="BillForm" component={BillFormScreen} />
+          <Stack.Screen name="PaymentForm" component={PaymentFormScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="PasscodeForm" component={PasscodeFormScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
+          <Stack.Screen name="SyncAccount" component={SyncAccountScreen} />
+          <Stack.Screen name="DeleteBackup" component={DeleteBackupScreen} />
+        </Stack.Navigator>
+      </KeyboardAvoidingView>
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -117,3 +117,26 @@ test('a deleted payment makes the bill due again on the other device', async () 
 
   expect(selectBill(second.store.getState(), bill.id).nextDueDate).toBe('2027-01-04');
 });
+
+test.each(['deletion', 'edit'])(
+  'a reopened cycle survives a later edit of the notes when the %s uploads first',
+  async firstUpload => {
+    const { first, second } = await createDevicePair();
+    first.store.dispatch(recordPayment(PAYMENT));
+    await syncInOrder(first, second);
+    first.store.dispatch(
+      deletePayment(selectPayments(first.store.getState())[0].id, 'paymentOnly'),
+    );
+    second.services.clock.currentTime += 1000;
+    second.store.dispatch(updateBill(bill.id, { notes: 'Edited' }));
+
+    await syncInOrder(firstUpload === 'deletion' ? first : second, second, first, second);
+
+    for (const { store } of [first, second]) {
+      expect(selectBill(store.getState(), bill.id)).toMatchObject({
+        notes: 'Edited',
+        nextDueDate: '2027-01-04',
+      });
+    }
+  },
+);

@@ -5,6 +5,7 @@ import {
   authenticateUser,
   deleteBackup,
   replaceLocalData,
+  resumeBackup,
   signOutUser,
 } from '../../src/store/sync/user';
 import { COLLECTION_NAMES } from '../../src/types/records';
@@ -148,6 +149,8 @@ describe('deleting the backup', () => {
     await second.syncRecords();
 
     await second.authenticateAndSync('signUp', credentials);
+    second.store.dispatch(resumeBackup());
+    await second.syncRecords();
 
     expect(readDescriptions(await createDevice('signIn', credentials))).toEqual(['A', 'B', 'C']);
   });

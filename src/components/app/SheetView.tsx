@@ -65,7 +65,8 @@ export function SheetView({ edge, isOpen, onDismiss, onClosed, children }: Props
   return (
     <View
       role="dialog"
-      aria-modal={isOpen}
+      collapsable={false}
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}

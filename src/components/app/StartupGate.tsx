@@ -24,7 +24,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   if (startupStatus === 'ready') {
     return children;
   }
-  if (startupStatus === 'loading') {
+  if (startupStatus === 'idle' || startupStatus === 'loading') {
     return (
       <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.splash}>
         <AppIcon size={96} />

@@ -37,6 +37,7 @@ function ToastView({
       {action && (
         <PressTarget
           aria-label={`${action.label}: ${message}`}
+          cancelable={false}
           style={styles.action}
           onPress={() => {
             hideToast();

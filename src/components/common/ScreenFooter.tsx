@@ -10,4 +10,4 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
   return <View style={[styles.footer, { width: contentWidth, paddingBottom }]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ footer: { alignSelf: 'center', paddingTop: 8 } });
+const styles = StyleSheet.create({ footer: { alignSelf: 'center', gap: 8, paddingTop: 8 } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../constants/metrics';
 import { useDisplay } from '../../hooks/useDisplay';
@@ -13,7 +13,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The safe area, keyboard avoidance, header row and status banners of every screen. */
+/** The safe area, header row and status banners of every screen. */
 export function ScreenFrame({ header, isFullWidth = false, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
@@ -22,10 +22,7 @@ export function ScreenFrame({ header, isFullWidth = false, children }: Props): R
     ? Math.max(0, SCREEN_MARGIN - Math.min(left, right))
     : (safeWidth - contentWidth) / 2;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
-    >
+    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={{ paddingHorizontal }}>
         {header !== null && (
           <View style={[styles.header, isShortWindow && styles.shortHeader]}>{header}</View>
@@ -33,7 +30,7 @@ export function ScreenFrame({ header, isFullWidth = false, children }: Props): R
         <StatusBanners />
       </View>
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

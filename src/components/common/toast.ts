@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { IconName } from '../icons/Icon';
 
@@ -7,7 +8,11 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-export function showToast(content: ToastContent, position: 'top' | 'bottom' = 'bottom'): void {
+/** The library lifts a bottom toast above the keyboard only on iOS. */
+export function showToast(
+  content: ToastContent,
+  position: 'top' | 'bottom' = Keyboard.isVisible() ? 'top' : 'bottom',
+): void {
   const isBrief = !content.action && content.message.length < 40;
   Toast.show({ type: 'message', props: content, position, visibilityTime: isBrief ? 2500 : 6000 });
 }

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, type FocusEvent, type TextInputProps } from 'react-native';
 import { useIsBehindLock } from '../../hooks/useIsBehindLock';
 import { usePalette } from '../../hooks/useTheme';
 
@@ -8,9 +8,20 @@ export interface AppTextInputProps extends TextInputProps {
 }
 
 /** A themed input that takes no focus and no keystrokes while the app is locked. */
-export function AppTextInput(props: AppTextInputProps): ReactNode {
+export function AppTextInput({ ref, ...props }: AppTextInputProps): ReactNode {
   const palette = usePalette();
   const isLocked = useIsBehindLock();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  function handleFocus(event: FocusEvent): void {
+    // iOS applies selectTextOnFocus to focus(), but not to a tap or to autoFocus.
+    if (Platform.OS === 'ios' && props.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, props.value?.length ?? 0);
+    }
+    props.onFocus?.(event);
+  }
+
   return (
     <TextInput
       readOnly={isLocked}
@@ -19,6 +30,8 @@ export function AppTextInput(props: AppTextInputProps): ReactNode {
       placeholderTextColor={palette.onPendingRow}
       cursorColor={palette.primary}
       {...props}
+      ref={inputRef}
+      onFocus={handleFocus}
     />
   );
 }

@@ -1,11 +1,13 @@
 import { useMemo, useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { CORNER_RADII, FIELD_HEIGHT } from '../../constants/metrics';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useDisplay } from '../../hooks/useDisplay';
+import { useSheet } from '../../hooks/useSheet';
 import { createThemedStyles, usePalette } from '../../hooks/useTheme';
 import { AppText, CellText } from '../common/AppText';
+import { PillButton } from '../common/PillButton';
 import { PressTarget } from '../common/PressTarget';
 import { Icon } from '../icons/Icon';
 import { useFieldStyles } from './fieldStyles';
@@ -41,6 +43,7 @@ export function Select<Value extends string>({
   const fieldStyles = useFieldStyles();
   const palette = usePalette();
   const { contentWidth } = useDisplay();
+  const { showSheet } = useSheet();
   const dropdownRef = useRef<IDropdownRef>(null);
   // The library writes an `_index` property to each item.
   const items = useMemo(() => options.map(option => ({ ...option })), [options]);
@@ -49,9 +52,30 @@ export function Select<Value extends string>({
   // The list is a native modal, which would draw above the lock screen.
   useAppStateChange(() => dropdownRef.current?.close());
 
-  function openList(): void {
+  async function openOptionSheet(): Promise<void> {
+    const choice = await showSheet<Value>(closeSheet =>
+      options.map(option => (
+        <PillButton
+          key={option.value}
+          label={option.label}
+          variant={option.value === value ? 'filled' : 'outlined'}
+          onPress={() => closeSheet(option.value)}
+        />
+      )),
+    );
+    if (choice !== null) {
+      onChange(choice);
+    }
+  }
+
+  async function openList(): Promise<void> {
     Keyboard.dismiss();
-    dropdownRef.current?.open();
+    // VoiceOver sees the library's whole modal as one element.
+    if (Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled())) {
+      openOptionSheet();
+    } else {
+      dropdownRef.current?.open();
+    }
   }
 
   return (

@@ -7,7 +7,7 @@ import { useRegisterMenu } from '../../hooks/register/useRegisterMenu';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDisplay } from '../../hooks/useDisplay';
-import { selectActiveCell } from '../../store/selectors/register';
+import { selectActiveCell } from '../../store/slices/register';
 import type { Account } from '../../types/records';
 import { ScreenFrame } from '../common/ScreenFrame';
 import { GridFrame } from './GridFrame';

@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_GRID_FONT_SCALE } from '../../constants/textStyles';
 import { formatAmount } from '../../domain/money';
 import { useCellCommit } from '../../hooks/register/useCellCommit';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useUndo } from '../../hooks/register/useUndo';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useDisplay } from '../../hooks/useDisplay';
 import { selectRegisterTotals } from '../../store/selectors/register';
-import { setActiveCell } from '../../store/slices/register';
-import { selectCanUndo } from '../../store/slices/undoHistory';
-import { undoLastAction } from '../../store/thunks/undo';
 import { CellText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { AmountText } from '../common/NumberText';
@@ -26,11 +24,10 @@ interface Props {
 
 export function RegisterHeader({ accountName, onSearch, onOpenMenu }: Props): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const commitCell = useCellCommit();
   const { safeWidth } = useDisplay();
   const total = useAppSelector(state => selectRegisterTotals(state).total);
-  const canUndo = useAppSelector(selectCanUndo);
+  const undoLatestStep = useUndo();
 
   const subtitle = (
     <View
@@ -54,8 +51,8 @@ export function RegisterHeader({ accountName, onSearch, onOpenMenu }: Props): Re
       <IconButton
         icon="undo"
         label={t('common.undo')}
-        isDisabled={!canUndo}
-        onPress={() => dispatch(commitCell() ? undoLastAction() : setActiveCell(null))}
+        isDisabled={undoLatestStep === null}
+        onPress={() => undoLatestStep?.()}
       />
       <IconButton
         icon="search"

@@ -5,14 +5,13 @@ import { formatAmount } from '../../domain/money';
 import { useRowScrolling } from '../../hooks/register/useRowScrolling';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
-  selectActiveCell,
   selectDisplayedRows,
   selectRegisterOpeningBalance,
   selectRunningBalances,
   selectSuggestions,
 } from '../../store/selectors/register';
 import { selectToday } from '../../store/slices/app';
-import { selectSelectedRowId } from '../../store/slices/register';
+import { selectActiveCell, selectSelectedRowId } from '../../store/slices/register';
 import { EmptyState } from '../common/EmptyState';
 import { PanelHeightContext } from './CellEditor';
 import {
@@ -73,6 +72,8 @@ export function RowList({ layout, viewportHeight, onCellPress }: Props): ReactNo
         })}
         keyboardShouldPersistTaps="handled"
         removeClippedSubviews={false}
+        // Android would scroll to a new input before its layout is set, and so to the first row.
+        scrollsChildToFocus={false}
         ListHeaderComponent={OpeningBalanceRow}
         renderItem={({ item: row, index }) => (
           <RegisterRow

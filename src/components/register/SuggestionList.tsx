@@ -6,7 +6,7 @@ import { MAX_GRID_FONT_SCALE } from '../../constants/textStyles';
 import { formatSignedAmount } from '../../domain/money';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { selectActiveCell } from '../../store/selectors/register';
+import { selectActiveCell } from '../../store/slices/register';
 import { pickSuggestion, removeSuggestion } from '../../store/thunks/cells';
 import type { QuickfillEntry } from '../../types/records';
 import { AppText, CellText } from '../common/AppText';

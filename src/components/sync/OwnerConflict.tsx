@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useConfirmation } from '../../hooks/usePrompt';
-import { selectUnsyncedCount } from '../../store/selectors/sync';
+import { selectIsOwnerRecreated, selectUnsyncedCount } from '../../store/selectors/sync';
 import { selectSyncCheckpoint } from '../../store/slices/syncCheckpoint';
-import { replaceLocalData } from '../../store/sync/user';
+import { replaceLocalData, resumeBackup } from '../../store/sync/user';
 import { EmptyState } from '../common/EmptyState';
 import { PillButton } from '../common/PillButton';
 
@@ -20,15 +20,17 @@ export function OwnerConflict({ email, onCancel }: Props): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const askConfirmation = useConfirmation();
-  const count = useAppSelector(selectUnsyncedCount);
+  const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const ownerEmail = useAppSelector(state => selectSyncCheckpoint(state).userEmail);
+
+  const situation = useAppSelector(selectIsOwnerRecreated) ? 'recreated' : 'conflict';
 
   async function requestReplacement(): Promise<void> {
     const isConfirmed = await askConfirmation({
       icon: 'trash',
       tone: 'error',
       title: t('sync.conflict.confirmTitle'),
-      message: t('sync.conflict.confirmMessage', { count, ownerEmail }),
+      message: t(`sync.${situation}.confirmMessage`, { count: unsyncedCount, ownerEmail }),
       confirmLabel: t('sync.conflict.confirm'),
     });
     if (isConfirmed) {
@@ -41,9 +43,12 @@ export function OwnerConflict({ email, onCancel }: Props): ReactNode {
     <EmptyState
       icon="users"
       tone="warning"
-      title={t('sync.conflict.title')}
-      message={t('sync.conflict.message', { ownerEmail, email })}
+      title={t(`sync.${situation}.title`)}
+      message={t(`sync.${situation}.message`, { ownerEmail, email })}
     >
+      {situation === 'recreated' && (
+        <PillButton label={t('sync.recreated.resume')} onPress={() => dispatch(resumeBackup())} />
+      )}
       <PillButton
         variant="destructive"
         label={t('sync.conflict.replace')}

@@ -1,11 +1,36 @@
 import type { Bill, BillPayment, IsoDate } from '../../types/records';
-import { getDayOfMonth } from '../dates';
+import { addDaysToDate, getDayOfMonth } from '../dates';
 import { MAX_DATE } from '../limits';
-import { getNextDueDate } from './recurrence';
+import { getNextDueDate, listOccurrences } from './recurrence';
 
 export type BillFields = Pick<Bill, 'payee' | 'amountDue' | 'nextDueDate' | 'recurrence' | 'notes'>;
 
-// In this module, `payments` are the payments of `bill` that are not deleted.
+export interface BillCycle {
+  bill: Bill;
+  dueDate: IsoDate;
+}
+
+/** Lists the projected occurrences that are already paid, as after a due date is set back. */
+export function listPrepaidCycles(
+  bills: readonly Bill[],
+  allPayments: readonly BillPayment[],
+): BillCycle[] {
+  const billsById = new Map(bills.map(bill => [bill.id, bill]));
+  const cycles = new Map<string, BillCycle>();
+  for (const { billId, cycleDueDate: dueDate } of allPayments) {
+    const bill = billsById.get(billId);
+    if (
+      bill &&
+      dueDate > bill.nextDueDate &&
+      listOccurrences(bill, addDaysToDate(dueDate, -1), dueDate).length > 0
+    ) {
+      cycles.set(billId + dueDate, { bill, dueDate });
+    }
+  }
+  return [...cycles.values()];
+}
+
+// Below, `payments` are the payments of `bill` that are not deleted.
 
 export function isCyclePaid(payments: readonly BillPayment[], dueDate: IsoDate): boolean {
   return payments.some(payment => payment.cycleDueDate === dueDate);

@@ -4,8 +4,8 @@ import { calculateReminders } from './reminders';
 
 const oneTimeBill = buildBill({ nextDueDate: '2027-03-15', recurrence: 'none' });
 
-function listFireTimes(bills, localTime) {
-  const reminders = calculateReminders(bills, 3, new Date(localTime).getTime());
+function listFireTimes(bills, localTime, prepaidCycles = []) {
+  const reminders = calculateReminders(bills, prepaidCycles, 3, new Date(localTime).getTime());
   return reminders.map(({ fireAt }) => format(fireAt, 'MM-dd HH:mm'));
 }
 
@@ -35,4 +35,12 @@ test('stays at 09:00 through the daylight-saving changes of a year', () => {
   const fireTimes = listFireTimes([buildBill({ nextDueDate: '2027-02-05' })], '2027-01-09T12:00');
 
   expect(new Set(fireTimes.map(time => time.slice(-5)))).toEqual(new Set(['09:00']));
+});
+
+test('omits a later cycle that is already paid', () => {
+  const bill = buildBill({ nextDueDate: '2027-02-15' });
+
+  expect(listFireTimes([bill], '2027-03-01T12:00', [{ bill, dueDate: '2027-03-15' }])[0]).toBe(
+    '04-12 09:00',
+  );
 });

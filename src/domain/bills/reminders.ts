@@ -1,5 +1,6 @@
 import type { Bill, IsoDate, Timestamp } from '../../types/records';
 import { addDaysToDate, toIsoDate, toLocalDate } from '../dates';
+import type { BillCycle } from './cycles';
 import { listOccurrences } from './recurrence';
 
 const REMINDER_HOUR = 9;
@@ -8,9 +9,7 @@ const MAX_REMINDER_COUNT = 50;
 /** Tried in order, so that many bills are never projected years ahead. */
 const SEARCH_RANGES_IN_DAYS = [7, 60, 400, 20 * 366];
 
-export interface Reminder {
-  bill: Bill;
-  dueDate: IsoDate;
+export interface Reminder extends BillCycle {
   kind: 'dueSoon' | 'dueToday' | 'overdue';
   fireAt: Timestamp;
 }
@@ -22,6 +21,7 @@ function getFireTime(date: IsoDate, dayOffset: number): Timestamp {
 /** Returns the nearest reminders after `currentTime`, earliest first. */
 export function calculateReminders(
   bills: readonly Bill[],
+  prepaidCycles: readonly BillCycle[],
   dueSoonDays: number,
   currentTime: Timestamp,
 ): Reminder[] {
@@ -40,7 +40,11 @@ export function calculateReminders(
           { bill, dueDate, kind: 'overdue', fireAt: getFireTime(dueDate, 1) },
         ]),
       )
-      .filter(({ fireAt }) => fireAt > currentTime && fireAt <= endTime);
+      .filter(({ fireAt }) => fireAt > currentTime && fireAt <= endTime)
+      .filter(
+        ({ bill, dueDate }) =>
+          !prepaidCycles.some(cycle => cycle.bill === bill && cycle.dueDate === dueDate),
+      );
     if (reminders.length >= MAX_REMINDER_COUNT) {
       break;
     }

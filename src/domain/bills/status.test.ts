@@ -1,4 +1,5 @@
-import { buildBill } from '../../../dev/samples/builders';
+import { buildBill, buildPayment } from '../../../dev/samples/builders';
+import { listPrepaidCycles } from './cycles';
 import { createDueSoonWindow, getBillStatus, summarizeBills } from './status';
 
 const dueSoonWindow = createDueSoonWindow('2027-04-20', 3);
@@ -15,7 +16,7 @@ test.each([
 test('the overdue amount counts every missed cycle', () => {
   const bill = buildBill({ nextDueDate: '2027-02-15', amountDue: 50_00 });
 
-  expect(summarizeBills([bill], dueSoonWindow).overdueAmount).toBe(150_00);
+  expect(summarizeBills([bill], [], dueSoonWindow).overdueAmount).toBe(150_00);
 });
 
 test('the month amount counts every unpaid occurrence through the end of the month', () => {
@@ -25,5 +26,14 @@ test('the month amount counts every unpaid occurrence through the end of the mon
     buildBill({ nextDueDate: '2027-04-25', recurrence: 'none', active: false }),
   ];
 
-  expect(summarizeBills(bills, dueSoonWindow).monthAmount).toBe(30_00);
+  expect(summarizeBills(bills, [], dueSoonWindow).monthAmount).toBe(30_00);
+});
+
+test('the month amount omits a later cycle that is already paid', () => {
+  const bills = [buildBill({ nextDueDate: '2027-04-16', recurrence: 'weekly', amountDue: 10_00 })];
+  const prepaidCycles = listPrepaidCycles(bills, [
+    buildPayment(bills[0], { cycleDueDate: '2027-04-23' }),
+  ]);
+
+  expect(summarizeBills(bills, prepaidCycles, dueSoonWindow).monthAmount).toBe(20_00);
 });

@@ -1,5 +1,7 @@
 import type { Bill, Cents, IsoDate } from '../../types/records';
 import { addDaysToDate, getMonthEnd } from '../dates';
+import { sumAmounts } from '../money';
+import type { BillCycle } from './cycles';
 import { countOccurrences } from './recurrence';
 
 export const MIN_DUE_SOON_DAYS = 1;
@@ -39,11 +41,16 @@ export interface BillSummary {
   monthAmount: Cents;
 }
 
-export function summarizeBills(bills: readonly Bill[], dueSoonWindow: DueSoonWindow): BillSummary {
+export function summarizeBills(
+  bills: readonly Bill[],
+  prepaidCycles: readonly BillCycle[],
+  dueSoonWindow: DueSoonWindow,
+): BillSummary {
   const countBills = (status: BillStatus): number =>
     bills.filter(bill => getBillStatus(bill, dueSoonWindow) === status).length;
   const sumOccurrences = (endDate: IsoDate): Cents =>
-    bills.reduce((sum, bill) => sum + bill.amountDue * countOccurrences(bill, endDate), 0);
+    sumAmounts(bills.map(bill => bill.amountDue * countOccurrences(bill, endDate))) -
+    sumAmounts(prepaidCycles.map(({ bill, dueDate }) => (dueDate <= endDate ? bill.amountDue : 0)));
 
   const overdueAmount = sumOccurrences(addDaysToDate(dueSoonWindow.today, -1));
   return {

@@ -1,7 +1,13 @@
+import maxBy from 'lodash-es/maxBy';
 import { v5 as createNameUuid } from 'uuid';
 import type { QuickfillEntry, Timestamp, Transaction } from '../../types/records';
 import { NEW_RECORD_FIELDS } from '../records/changeSets';
-import { findLiveRecord, type RecordTable } from '../records/tables';
+import {
+  findLiveRecord,
+  listLiveRecords,
+  type RecordTable,
+  type RecordTables,
+} from '../records/tables';
 import { hasAmount } from './rows';
 
 const MAX_SUGGESTION_COUNT = 5;
@@ -17,35 +23,52 @@ export function createEntryId(description: string): string {
   return createNameUuid(bytes, ID_NAMESPACE);
 }
 
+type LastUse = Pick<
+  QuickfillEntry,
+  'description' | 'lastDeposit' | 'lastDeduction' | 'lastTransactionId'
+>;
+
+function toLastUse({ id, description, deposit, deduction }: Transaction): LastUse {
+  return { description, lastDeposit: deposit, lastDeduction: deduction, lastTransactionId: id };
+}
+
 /** Removes the use of `entry` by a row whose description changed, so that typos do not persist. */
-function removeUse(entry: QuickfillEntry, rowId: string): QuickfillEntry {
-  return entry.useCount > 1
-    ? { ...entry, useCount: entry.useCount - 1 }
-    : { ...entry, deleted: entry.lastTransactionId === rowId };
+function removeUse(
+  entry: QuickfillEntry,
+  rowId: string,
+  table: RecordTable<Transaction>,
+): QuickfillEntry {
+  const useCount = Math.max(1, entry.useCount - 1);
+  if (entry.lastTransactionId !== rowId) {
+    return { ...entry, useCount };
+  }
+  if (entry.useCount === 1) {
+    return { ...entry, deleted: true };
+  }
+  const otherRows = listLiveRecords(table).filter(
+    row => row.description === entry.description && row.id !== rowId,
+  );
+  const latestRow = maxBy(otherRows, row => row.date);
+  return { ...entry, ...(latestRow && toLastUse(latestRow)), useCount };
 }
 
 /** Returns the entries that change when `row` is saved; `storedRow` is undefined for a new row. */
 export function updateQuickfillEntries(
-  table: RecordTable<QuickfillEntry>,
+  { quickfill: table, transactions }: RecordTables,
   storedRow: Transaction | undefined,
   row: Transaction,
   currentTime: Timestamp,
 ): QuickfillEntry[] {
   const id = createEntryId(row.description);
   const entry = findLiveRecord(table, id);
-  const lastUse = {
-    description: row.description,
-    lastDeposit: row.deposit,
-    lastDeduction: row.deduction,
-    lastTransactionId: row.id,
-  };
+  const lastUse = toLastUse(row);
   const storedDescription = storedRow?.description ?? '';
   if (toEntryKey(storedDescription) === toEntryKey(row.description)) {
     return entry?.lastTransactionId === row.id ? [{ ...entry, ...lastUse }] : [];
   }
 
   const previousEntry = storedRow && findLiveRecord(table, createEntryId(storedDescription));
-  const entries = previousEntry ? [removeUse(previousEntry, row.id)] : [];
+  const entries = previousEntry ? [removeUse(previousEntry, row.id, transactions)] : [];
   if (row.description !== '') {
     const useCount = (entry?.useCount ?? 0) + 1;
     entries.push({ id, ...lastUse, useCount, lastUsedAt: currentTime, ...NEW_RECORD_FIELDS });

@@ -1,8 +1,6 @@
-import groupBy from 'lodash-es/groupBy';
-import type { Bill, ChangeSet, CollectionName, SyncedRecord, Timestamp } from '../../types/records';
-import { skipPaidCycles } from '../bills/cycles';
+import type { ChangeSet, CollectionName, SyncedRecord, Timestamp } from '../../types/records';
 import { isTransaction, mapChangeSet } from '../records/changeSets';
-import { listLiveRecords, type RecordTables } from '../records/tables';
+import type { RecordTables } from '../records/tables';
 
 /** Returns 0 for a record that has no position. */
 export function getPositionTimestamp(record: SyncedRecord): Timestamp {
@@ -52,20 +50,4 @@ export function mergeRecords(tables: RecordTables, remoteRecords: ChangeSet): Ch
     const fields = Object.keys(record) as (keyof typeof record)[];
     return fields.every(field => record[field] === localRecord[field]) ? null : record;
   });
-}
-
-/** Returns the bills affected by `mergedChanges`, advanced past any due date that is paid. */
-export function advancePaidBills(tables: RecordTables, mergedChanges: ChangeSet): Bill[] {
-  const { bills = [], billPayments = [] } = mergedChanges;
-  const billIds = new Set([
-    ...bills.map(bill => bill.id),
-    ...billPayments.map(({ billId }) => billId),
-  ]);
-  if (billIds.size === 0) {
-    return [];
-  }
-  const paymentsByBillId = groupBy(listLiveRecords(tables.billPayments), payment => payment.billId);
-  return listLiveRecords(tables.bills)
-    .filter(bill => billIds.has(bill.id))
-    .map(bill => skipPaidCycles(bill, paymentsByBillId[bill.id] ?? []));
 }

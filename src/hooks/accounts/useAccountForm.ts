@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,7 +17,6 @@ import type { Account, AccountType } from '../../types/records';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useFormExit } from '../useFormExit';
 import { useConfirmation } from '../usePrompt';
-import { useState } from 'react';
 
 interface AccountFormValues {
   name: string;
@@ -101,8 +101,8 @@ export function useAccountForm(account: Account | undefined): AccountForm {
     });
     if (isConfirmed) {
       exitForm(() => {
-        navigation.dispatch(StackActions.popToTop());
         dispatch(deleteAccount(id));
+        navigation.dispatch(StackActions.popToTop());
       });
     }
   }

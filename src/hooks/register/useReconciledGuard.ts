@@ -27,7 +27,8 @@ export function useReconciledGuard(): ReconciledGuard {
         }),
         confirmLabel: t(`register.reconciledPrompt.${action}.confirm`),
       });
-      if (!isConfirmed) {
+      // A sync can delete the row while the prompt is open.
+      if (!isConfirmed || !selectSelectedRow(store.getState())) {
         return;
       }
       store.dispatch(confirmEdit());

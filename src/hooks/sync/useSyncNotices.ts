@@ -6,9 +6,14 @@ import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useIsBehindLock } from '../useIsBehindLock';
 
 function describeNotice(notice: SyncNotice): string {
-  return notice.type === 'accountDeleted'
-    ? t('sync.accountDeleted', { name: notice.accountName })
-    : `${t(`sync.errors.${notice.code}`)} ${t('sync.queueKept')}`;
+  switch (notice.type) {
+    case 'accountDeleted':
+      return t('sync.accountDeleted', { name: notice.accountName });
+    case 'selectedRowDeleted':
+      return t('sync.selectedRowDeleted');
+    case 'failure':
+      return `${t(`sync.errors.${notice.code}`)} ${t('sync.queueKept')}`;
+  }
 }
 
 /** Shows sync notices in a toast, once the app is unlocked. */

@@ -1,65 +1,44 @@
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PaymentAmountField } from '../../components/bills/PaymentAmountField';
 import { PaymentPreview } from '../../components/bills/PaymentPreview';
+import { Banner } from '../../components/common/Banner';
 import { DeletedRecordScreen } from '../../components/common/DeletedRecordScreen';
 import { PillButton } from '../../components/common/PillButton';
 import { ScrollScreen } from '../../components/common/ScrollScreen';
 import { DateField } from '../../components/forms/DateField';
 import { SelectField } from '../../components/forms/SelectField';
-import { readAmount, validatePositiveAmount } from '../../components/forms/validators';
-import { formatPlainAmount, parseAmount } from '../../domain/money';
-import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
-import { useFormExit } from '../../hooks/useFormExit';
-import { selectAccount, selectAccounts } from '../../store/selectors/accounts';
-import { selectBill, selectLastPaymentAccountId } from '../../store/selectors/bills';
-import { selectToday } from '../../store/slices/app';
-import { recordPayment } from '../../store/thunks/payments';
+import { validatePositiveAmount } from '../../components/forms/validators';
+import { parseAmount } from '../../domain/money';
+import { NO_ACCOUNT, usePaymentForm } from '../../hooks/bills/usePaymentForm';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectAccounts } from '../../store/selectors/accounts';
+import { selectBill } from '../../store/selectors/bills';
 import type { ScreenProps } from '../../types/navigation';
+import type { Bill } from '../../types/records';
 
-const NO_ACCOUNT = 'none';
-
-export function PaymentFormScreen({ navigation, route }: ScreenProps<'PaymentForm'>): ReactNode {
+function PaymentForm({ bill }: { bill: Bill }): ReactNode {
   const { t } = useTranslation();
-  const { billId } = route.params;
-  const store = useAppStore();
-  const bill = useAppSelector(state => selectBill(state, billId));
   const accounts = useAppSelector(selectAccounts);
-  const { control, handleSubmit, formState, watch } = useForm({
-    defaultValues: {
-      amount: formatPlainAmount(bill?.amountDue ?? 0),
-      date: useAppSelector(selectToday),
-      accountId: useAppSelector(state => selectLastPaymentAccountId(state, billId)) ?? NO_ACCOUNT,
-    },
-  });
-  const exitForm = useFormExit(formState.isDirty);
+  const { form, conflictMessage, validateAccount, submitForm } = usePaymentForm(bill);
+  const { control, watch } = form;
   const typedAmount = parseAmount(watch('amount'));
 
-  if (!bill) {
-    return <DeletedRecordScreen recordType="bill" />;
-  }
-
-  function validateAccount(accountId: string): string | undefined {
-    const isValid = accountId === NO_ACCOUNT || selectAccount(store.getState(), accountId);
-    return isValid ? undefined : t('bills.payment.accountDeleted');
-  }
-
-  const submitForm = handleSubmit(values =>
-    exitForm(() => {
-      const accountId = values.accountId === NO_ACCOUNT ? null : values.accountId;
-      const amount = readAmount(values.amount);
-      store.dispatch(recordPayment({ billId, date: values.date, amount, accountId }));
-      navigation.goBack();
-    }),
+  const footer = (
+    <>
+      {conflictMessage !== null && <Banner tone="error" message={conflictMessage} />}
+      <PillButton
+        label={t(conflictMessage === null ? 'bills.payment.save' : 'bills.payment.saveAnother')}
+        onPress={submitForm}
+      />
+    </>
   );
-
   return (
     <ScrollScreen
       title={t('bills.payment.title')}
       subtitle={bill.payee}
       navigationButton="close"
-      footer={<PillButton label={t('bills.payment.save')} onPress={submitForm} />}
+      footer={footer}
     >
       <PaymentAmountField
         control={control}
@@ -86,4 +65,9 @@ export function PaymentFormScreen({ navigation, route }: ScreenProps<'PaymentFor
       />
     </ScrollScreen>
   );
+}
+
+export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactNode {
+  const bill = useAppSelector(state => selectBill(state, route.params.billId));
+  return bill ? <PaymentForm bill={bill} /> : <DeletedRecordScreen recordType="bill" />;
 }

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { buildAccount, buildBill } from '../../../dev/samples/builders';
+import { buildAccount, buildBill, buildPayment } from '../../../dev/samples/builders';
 import { createFakeBackend, SIGNED_IN_USER } from '../../../tests/helpers/fakeBackend';
 import {
   chooseOption,
@@ -120,4 +120,19 @@ test('refuses an account that a sync deleted while the form was open', async () 
   await pressButtons('Save payment');
 
   expect(screen.getByText('That account was deleted. Choose another.')).toBeVisible();
+});
+
+test('refuses the first Save when a sync paid the cycle while the form was open', async () => {
+  const backend = createFakeBackend(SIGNED_IN_USER);
+  const bill = buildBill({ nextDueDate: '2027-01-08' });
+  const services = await renderBills(bill, { backend });
+  await startPaymentFromChecking();
+  backend.writeRemoteChanges({ billPayments: [buildPayment(bill)] });
+  await emitAppStates(services, 'active');
+
+  await pressButtons('Save payment');
+
+  expect(
+    screen.getByText('The payment due Jan 8 was just recorded on another phone.'),
+  ).toBeVisible();
 });

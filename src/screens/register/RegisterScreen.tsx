@@ -14,7 +14,7 @@ export function RegisterScreen({ route }: ScreenProps<'Register'>): ReactNode {
   const account = useAppSelector(state => selectAccount(state, accountId));
   const isOpen = useAppSelector(state => selectRegisterAccountId(state) === accountId);
   const [isSearching, setIsSearching] = useState(false);
-  useRegisterExit();
+  useRegisterExit(accountId);
 
   useLayoutEffect(() => {
     dispatch(openRegister(accountId));

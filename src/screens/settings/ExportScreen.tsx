@@ -22,11 +22,17 @@ export function ExportScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const [progress, setProgress] = useState<number | null>(null);
   const [failureReason, setFailureReason] = useState<string | null>(null);
-  const accounts = useAppSelector(state =>
+  const accountRecordCount = useAppSelector(state =>
     selectAccounts(state).reduce((count, { id }) => count + 1 + selectRows(state, id).length, 0),
   );
-  const bills = useAppSelector(state => selectBills(state).length + selectPayments(state).length);
-  const recordCounts = { accounts, bills, all: accounts + bills };
+  const billRecordCount = useAppSelector(
+    state => selectBills(state).length + selectPayments(state).length,
+  );
+  const recordCounts = {
+    accounts: accountRecordCount,
+    bills: billRecordCount,
+    all: accountRecordCount + billRecordCount,
+  };
 
   async function exportScope(scope: ExportScope): Promise<void> {
     setFailureReason(null);

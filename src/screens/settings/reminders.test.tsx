@@ -8,6 +8,7 @@ import {
   openScreen,
   pressButtons,
   renderApp,
+  restartApp,
 } from '../../../tests/helpers/renderApp';
 
 const bill = buildBill({ nextDueDate: '2027-03-15', recurrence: 'none' });
@@ -119,4 +120,13 @@ test('pressing a reminder opens its bill', async () => {
   act(() => notifications.presses.emitEvent(bill.id));
 
   expect(screen.getByRole('heading', { name: 'City Power' })).toBeVisible();
+});
+
+test('names no payee while the keychain cannot be read', async () => {
+  const services = await renderApp({ bills: [bill] });
+  jest.spyOn(services.keychain, 'getSecret').mockRejectedValue(new Error('keystore error'));
+
+  await restartApp(services);
+
+  expect(getTitles(services)[1]).toBe('A bill is due today');
 });

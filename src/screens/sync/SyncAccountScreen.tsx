@@ -23,7 +23,7 @@ export function SyncAccountScreen({ navigation }: ScreenProps<'SyncAccount'>): R
   const isFocused = useIsFocused();
   const email = useAppSelector(selectUser)?.email ?? '';
   const status = useAppSelector(selectBackupStatus);
-  const count = useAppSelector(selectUnsyncedCount);
+  const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const { errorCode, runRequest } = useBackendRequest();
   const signOut = (): Promise<void> => runRequest(() => dispatch(signOutUser()));
 
@@ -36,9 +36,9 @@ export function SyncAccountScreen({ navigation }: ScreenProps<'SyncAccount'>): R
   async function requestSignOut(): Promise<void> {
     const isConfirmed = await askConfirmation({
       icon: 'logOut',
-      tone: count > 0 ? 'warning' : 'primary',
+      tone: unsyncedCount > 0 ? 'warning' : 'primary',
       title: t('sync.signOut.title'),
-      message: t('sync.signOut.message', { count }),
+      message: t('sync.signOut.message', { count: unsyncedCount }),
       confirmLabel: t('sync.signOut.button'),
     });
     if (isConfirmed) {

@@ -1,7 +1,7 @@
 import { BUCKET_COUNT, EMPTY_TABLES, type RecordTables } from '../../domain/records/tables';
 import { COLLECTION_NAMES } from '../../types/records';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 
 /** Values that stay on the device. Each is one JSON object under a key of the same name. */

@@ -1,5 +1,5 @@
 import { completeStartup, selectStartupStatus, setAppState } from '../slices/app';
-import { selectHasPasscode, setPasscodeLength } from '../slices/lock';
+import { selectMayHavePasscode, setPasscodeLength } from '../slices/lock';
 import { selectTables } from '../slices/records';
 import { selectSettings } from '../slices/settings';
 import { scheduleReminders } from '../thunks/reminders';
@@ -9,7 +9,7 @@ const SCHEDULE_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
   state => selectTables(state).bills,
   state => selectSettings(state).dueSoonDays,
   state => selectSettings(state).areRemindersEnabled,
-  selectHasPasscode,
+  selectMayHavePasscode,
 ];
 
 export function registerReminderListeners(startListening: AppStartListening): void {

@@ -1,6 +1,6 @@
 import debounce from 'lodash-es/debounce';
 import { selectSyncUserId } from '../selectors/sync';
-import { completeStartup, selectIsConnected, setAppState } from '../slices/app';
+import { completeStartup, selectAppState, selectIsConnected, setAppState } from '../slices/app';
 import { applyLocalChanges } from '../slices/records';
 import { beginSync, setUser } from '../slices/sync';
 import { syncRecords } from '../sync/synchronize';
@@ -33,6 +33,10 @@ export function registerSyncListeners(startListening: AppStartListening): void {
     effect: (_action, { dispatch, getState }) => {
       if (selectSyncUserId(getState()) !== null) {
         scheduleSync(dispatch);
+      }
+      // A screen commits its text after the store has seen the app go to the background.
+      if (selectAppState(getState()) === 'background') {
+        scheduleSync.flush();
       }
     },
   });

@@ -1,5 +1,7 @@
 import groupBy from 'lodash-es/groupBy';
+import maxBy from 'lodash-es/maxBy';
 import { groupOccurrencesByDate } from '../../domain/bills/calendar';
+import { listPrepaidCycles } from '../../domain/bills/cycles';
 import { sortBills } from '../../domain/bills/sorting';
 import { createDueSoonWindow, summarizeBills } from '../../domain/bills/status';
 import { findLiveRecord, listLiveRecords } from '../../domain/records/tables';
@@ -52,7 +54,8 @@ export const selectBillPayments = createLruSelector(
 
 /** Selects the account that the bill was last paid from, if it still exists. */
 export function selectLastPaymentAccountId(state: RootState, billId: string): string | undefined {
-  const payment = selectBillPayments(state, billId).find(({ accountId }) => accountId !== null);
+  const payments = selectBillPayments(state, billId).filter(({ accountId }) => accountId !== null);
+  const payment = maxBy(payments, ({ cycleDueDate }) => cycleDueDate);
   return selectAccount(state, payment?.accountId ?? null)?.id;
 }
 
@@ -61,8 +64,13 @@ export const selectDueSoonWindow = createLruSelector(
   createDueSoonWindow,
 );
 
+export const selectPrepaidCycles = createLruSelector(
+  [selectBills, selectPayments],
+  listPrepaidCycles,
+);
+
 export const selectBillSummary = createLruSelector(
-  [selectBills, selectDueSoonWindow],
+  [selectBills, selectPrepaidCycles, selectDueSoonWindow],
   summarizeBills,
 );
 

@@ -6,10 +6,10 @@ import { findStatementHint } from '../../domain/register/statement';
 import type { Cents, Transaction } from '../../types/records';
 import { selectTables } from '../slices/records';
 import {
+  selectActiveCell,
   selectDrafts,
   selectRegisterAccountId,
   selectSelectedRowId,
-  type ActiveCell,
 } from '../slices/register';
 import { selectStatementBalance } from '../slices/statements';
 import type { RootState } from '../types';
@@ -60,11 +60,6 @@ export const selectSelectedIndex = createLruSelector(
   [selectDisplayedRows, selectSelectedRow],
   (rows, row) => (row ? rows.indexOf(row) : -1),
 );
-
-/** Selects null when a sync has deleted the row that was being edited. */
-export function selectActiveCell(state: RootState): ActiveCell | null {
-  return selectSelectedRow(state) ? state.register.activeCell : null;
-}
 
 export const selectSuggestions = createLruSelector(
   [state => selectTables(state).quickfill, selectActiveCell],

@@ -18,6 +18,13 @@ export function selectSyncUserId(state: RootState): string | null {
   return selectUser(state)?.id === userId ? userId : null;
 }
 
+/** True when the owner deleted the sign-in elsewhere and signed up again with the same address. */
+export function selectIsOwnerRecreated(state: RootState): boolean {
+  const { userId, userEmail } = selectSyncCheckpoint(state);
+  const user = selectUser(state);
+  return user?.email === userEmail && user.id !== userId;
+}
+
 export function selectIsSyncOffline(state: RootState): boolean {
   const isOffline = !selectIsConnected(state) || selectSyncState(state).failureCode === 'offline';
   return isOffline && selectSyncUserId(state) !== null;

@@ -6,7 +6,7 @@ import type { IsoDate } from '../../types/records';
 export type StartupFailure = 'unreadableData' | 'newerSchema';
 
 interface AppSliceState {
-  startupStatus: 'loading' | 'ready' | StartupFailure;
+  startupStatus: 'idle' | 'loading' | 'ready' | StartupFailure;
   hasSaveFailed: boolean;
   /** The device's local date; set before `startupStatus` becomes `ready`. */
   today: IsoDate;
@@ -15,7 +15,7 @@ interface AppSliceState {
 }
 
 const initialState: AppSliceState = {
-  startupStatus: 'loading',
+  startupStatus: 'idle',
   hasSaveFailed: false,
   today: MIN_DATE,
   appState: 'active',

@@ -39,8 +39,10 @@ export const lockSlice = createSlice({
     selectLockStatus: state => state.status,
     selectPasscodeLength: state => state.passcodeLength,
     selectHasPasscode: state => state.passcodeLength > 0,
+    selectMayHavePasscode: state => state.passcodeLength > 0 || state.status === 'unreadable',
   },
 });
 
 export const { initializeLock, setLockStatus, setPasscodeLength } = lockSlice.actions;
-export const { selectLockStatus, selectPasscodeLength, selectHasPasscode } = lockSlice.selectors;
+export const { selectLockStatus, selectPasscodeLength, selectHasPasscode, selectMayHavePasscode } =
+  lockSlice.selectors;

@@ -71,6 +71,13 @@ export const registerSlice = createSlice({
     setDrafts(state, action: PayloadAction<RowDraft[]>) {
       state.drafts = action.payload;
     },
+    restoreDraftAnchors(state, { payload: earlierDrafts }: PayloadAction<RowDraft[]>) {
+      for (const draft of state.drafts) {
+        draft.nextRowId = (
+          earlierDrafts.find(({ row }) => row.id === draft.row.id) ?? draft
+        ).nextRowId;
+      }
+    },
     recordMove(state) {
       state.moveCount++;
       state.scrollRequestCount++;
@@ -80,6 +87,7 @@ export const registerSlice = createSlice({
     selectRegisterAccountId: state => state.accountId,
     selectSelectedRowId: state => state.selectedRowId,
     selectIsEditConfirmed: state => state.isEditConfirmed,
+    selectActiveCell: state => state.activeCell,
     selectDrafts: state => state.drafts,
     selectScrollRequestCount: state => state.scrollRequestCount,
     selectMoveCount: state => state.moveCount,
@@ -94,12 +102,14 @@ export const {
   setActiveCell,
   setCellText,
   setDrafts,
+  restoreDraftAnchors,
   recordMove,
 } = registerSlice.actions;
 export const {
   selectRegisterAccountId,
   selectSelectedRowId,
   selectIsEditConfirmed,
+  selectActiveCell,
   selectDrafts,
   selectScrollRequestCount,
   selectMoveCount,

@@ -9,7 +9,9 @@ interface SyncProgress {
 }
 
 export type SyncNotice =
-  { type: 'failure'; code: BackendErrorCode } | { type: 'accountDeleted'; accountName: string };
+  | { type: 'failure'; code: BackendErrorCode }
+  | { type: 'selectedRowDeleted' }
+  | { type: 'accountDeleted'; accountName: string };
 
 interface SyncState {
   /** Undefined until the stored sign-in has been read. */

@@ -1,5 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { combineChanges, listChangedRecords } from '../../domain/records/changeSets';
+import type { RowDraft } from '../../domain/register/drafts';
 import type { ChangeSet } from '../../types/records';
 import { applyLocalChanges, applyRemoteChanges, clearRecords } from './records';
 import { closeRegister, openRegister } from './register';
@@ -11,6 +12,8 @@ interface UndoEntry {
   inverseChanges: ChangeSet;
   /** The row to select after undoing. */
   rowId: string | null;
+  /** The drafts before the action, whose anchors a move changes. */
+  drafts: RowDraft[];
   /** Consecutive entries with the same `gestureId`, such as a held move, merge into one. */
   gestureId?: string;
 }

@@ -1,5 +1,6 @@
 import { buildChangeSet, stampChanges } from '../../domain/records/changeSets';
-import { advancePaidBills, mergeRecords } from '../../domain/sync/merge';
+import { repairDueDates } from '../../domain/sync/billRepair';
+import { mergeRecords } from '../../domain/sync/merge';
 import type { PageCursor, RemoteHead, RemotePage } from '../../services/backend';
 import {
   COLLECTION_NAMES,
@@ -8,10 +9,12 @@ import {
   type SyncedRecord,
 } from '../../types/records';
 import { selectAccount, selectRows } from '../selectors/accounts';
+import { selectSelectedRow } from '../selectors/register';
 import { applyRemoteChanges, selectTables } from '../slices/records';
+import { setSelectedRow } from '../slices/register';
 import { addSyncNotice, setSyncProgress } from '../slices/sync';
 import { selectSyncCheckpoint, updateCheckpoint } from '../slices/syncCheckpoint';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { resetSyncState, type SyncSession } from './session';
 
 function downloadRecords(
@@ -49,9 +52,19 @@ function applyRemoteRecords(remoteRecords: ChangeSet): AppThunk {
 
     // A time of 0 advances updatedAt by 1 ms, so this repair never wins over a later user edit.
     const tables = selectTables(getState());
-    dispatch(
-      applyRemoteChanges(stampChanges(tables, { bills: advancePaidBills(tables, changes) }, 0)),
-    );
+    const bills = repairDueDates(selectTables(previousState), tables, remoteRecords);
+    dispatch(applyRemoteChanges(stampChanges(tables, { bills }, 0)));
+    dispatch(reportRemoteDeletions(previousState, changes));
+  };
+}
+
+/** Tells the user when a deletion on another device took local work with it. */
+function reportRemoteDeletions(previousState: RootState, changes: ChangeSet): AppThunk {
+  return (dispatch, getState) => {
+    if (selectSelectedRow(previousState) && !selectSelectedRow(getState())) {
+      dispatch(setSelectedRow(null));
+      dispatch(addSyncNotice({ type: 'selectedRowDeleted' }));
+    }
 
     for (const { id, deleted } of changes.accounts ?? []) {
       const account = selectAccount(previousState, id);

@@ -1,6 +1,6 @@
 import { BackendError, type AuthUser, type Credentials } from '../../services/backend';
 import { COLLECTION_NAMES } from '../../types/records';
-import { selectSyncUserId, selectUser } from '../selectors/sync';
+import { selectIsOwnerRecreated, selectSyncUserId, selectUser } from '../selectors/sync';
 import { clearRecords } from '../slices/records';
 import { endSync, setSuspended, setUser } from '../slices/sync';
 import { selectSyncCheckpoint, updateCheckpoint } from '../slices/syncCheckpoint';
@@ -21,13 +21,7 @@ export function applyUserChange(user: AuthUser | null): AppThunk {
       return;
     }
     dispatch(setUser(user));
-    const { userId, userEmail } = selectSyncCheckpoint(getState());
-    // The same address with a new id: the owner deleted the sign-in elsewhere and signed up again.
-    const isOwnerRecreated = user !== null && user.email === userEmail && user.id !== userId;
-    if (isOwnerRecreated) {
-      dispatch(resetSyncState());
-    }
-    if (userId === null || isOwnerRecreated) {
+    if (selectSyncCheckpoint(getState()).userId === null) {
       dispatch(setDataOwner(user));
     }
     dispatch(syncRecords());
@@ -54,6 +48,18 @@ export function signOutUser(): AppThunk<Promise<void>> {
 
 export function sendPasswordReset(email: string): AppThunk<Promise<void>> {
   return dispatch => dispatch(requireBackend()).auth.sendPasswordReset(email);
+}
+
+/** Backs up the local data under the new sign-in of its owner's address. */
+export function resumeBackup(): AppThunk {
+  return (dispatch, getState) => {
+    const user = selectUser(getState());
+    if (user && selectIsOwnerRecreated(getState())) {
+      dispatch(resetSyncState());
+      dispatch(setDataOwner(user));
+      dispatch(syncRecords());
+    }
+  };
 }
 
 /** Erases another user's local data and restores the signed-in user's backup. */

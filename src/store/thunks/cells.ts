@@ -7,8 +7,8 @@ import {
 import { applySuggestion } from '../../domain/register/quickfill';
 import { hasAmount } from '../../domain/register/rows';
 import type { QuickfillEntry } from '../../types/records';
-import { selectActiveCell, selectSelectedRow } from '../selectors/register';
-import { setActiveCell } from '../slices/register';
+import { selectSelectedRow } from '../selectors/register';
+import { selectActiveCell, setActiveCell } from '../slices/register';
 import type { AppThunk } from '../types';
 import { insertDraft, updateSelectedRow, type InsertLocation } from './rows';
 import { commitUndoableChanges } from './undo';

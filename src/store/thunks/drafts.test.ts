@@ -10,6 +10,7 @@ import { selectSavedRows } from '../selectors/register';
 import { applyRemoteChanges } from '../slices/records';
 import { commitActiveCell, openCell } from './cells';
 import { moveSelectedRow } from './rows';
+import { undoLastAction } from './undo';
 
 /** Displays A, Draft, B. */
 async function createRegisterWithDraft() {
@@ -86,3 +87,16 @@ test('an open cell that was not modified keeps a synced edit', async () => {
 
   expect(getDescriptions(store)).toEqual(['Remote']);
 });
+
+test.each([0, 1])(
+  'undoing a move past a draft to index %i restores the order',
+  async targetIndex => {
+    const { store } = await createRegisterWithDraft();
+    selectRowAt(store, 2);
+    store.dispatch(moveSelectedRow(targetIndex));
+
+    store.dispatch(undoLastAction());
+
+    expect(getDescriptions(store)).toEqual(['A', 'Draft', 'B']);
+  },
+);

@@ -89,3 +89,12 @@ test('accepts a description that ends in an unpaired surrogate', async () => {
 
   expect(getSuggestions(store, 'p')).toHaveLength(1);
 });
+
+test('returns to the earlier amount when the latest use is renamed', async () => {
+  const store = await enterRows(['Rent']);
+  enterRow(store, 'end', 'Rent', '5');
+
+  editCell(store, 'description', 'Coffee');
+
+  expect(getEntries(store, 'r')).toMatchObject([{ lastDeduction: 10_00, useCount: 1 }]);
+});

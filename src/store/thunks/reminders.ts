@@ -3,8 +3,8 @@ import { formatAmount } from '../../domain/money';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dateFormats';
 import type { BillNotification } from '../../services/types';
-import { selectBills } from '../selectors/bills';
-import { selectHasPasscode } from '../slices/lock';
+import { selectBills, selectPrepaidCycles } from '../selectors/bills';
+import { selectMayHavePasscode } from '../slices/lock';
 import { setReminderStatus } from '../slices/reminders';
 import { selectSettings, updateSettings } from '../slices/settings';
 import type { AppThunk } from '../types';
@@ -33,10 +33,14 @@ export function scheduleReminders(): AppThunk<Promise<void>> {
         const state = getState();
         const { areRemindersEnabled, dueSoonDays } = selectSettings(state);
         const bills = hasPermission && areRemindersEnabled ? selectBills(state) : [];
+        const reminders = calculateReminders(
+          bills,
+          selectPrepaidCycles(state),
+          dueSoonDays,
+          clock.getCurrentTime(),
+        );
         await notifications.replaceScheduled(
-          calculateReminders(bills, dueSoonDays, clock.getCurrentTime()).map(reminder =>
-            buildNotification(reminder, selectHasPasscode(state)),
-          ),
+          reminders.map(reminder => buildNotification(reminder, selectMayHavePasscode(state))),
         );
         dispatch(setReminderStatus(hasPermission ? 'scheduled' : 'notPermitted'));
       } catch {

@@ -51,7 +51,7 @@ function commitRow(row: Transaction, renumberedRows: Transaction[] = []): AppThu
     dispatch(
       commitUndoableChanges({
         transactions: [row, ...renumberedRows],
-        quickfill: updateQuickfillEntries(tables.quickfill, storedRow, row, clock.getCurrentTime()),
+        quickfill: updateQuickfillEntries(tables, storedRow, row, clock.getCurrentTime()),
         billPayments: updateLinkedPayment(tables, row),
       }),
     );
@@ -108,13 +108,13 @@ export function moveSelectedRow(targetIndex: number, gestureId?: string): AppThu
     const [row] = rows.splice(sourceIndex, 1);
     rows.splice(targetIndex, 0, row);
     const drafts = anchorDrafts(rows, selectDrafts(state));
-    dispatch(setDrafts(drafts));
     if (hasAmount(row)) {
       const savedRows = selectSavedRows(state);
       const savedTargetIndex = toSavedIndex(rows, drafts, targetIndex);
       const transactions = moveRowTo(savedRows, savedRows.indexOf(row), savedTargetIndex);
-      dispatch(commitUndoableChanges({ transactions }, gestureId));
+      dispatch(commitUndoableChanges({ transactions }, gestureId ?? createUuid()));
     }
+    dispatch(setDrafts(drafts));
     dispatch(recordMove());
     return true;
   };

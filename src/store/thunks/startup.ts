@@ -2,7 +2,13 @@ import { toIsoDate } from '../../domain/dates';
 import { NewerSchemaError } from '../../services/storage/format';
 import { SECRET_NAMES } from '../../services/types';
 import { hydrateState } from '../hydration';
-import { beginStartup, completeStartup, failStartup, setToday } from '../slices/app';
+import {
+  beginStartup,
+  completeStartup,
+  failStartup,
+  selectStartupStatus,
+  setToday,
+} from '../slices/app';
 import type { AppThunk } from '../types';
 import { loadPasscode } from './passcode';
 import { saveState } from './persistence';
@@ -13,9 +19,12 @@ export function refreshToday(): AppThunk {
   };
 }
 
-/** Loads the stored data and the passcode. Nothing is written unless the load succeeds. */
+/** Loads the stored data and the passcode once. Nothing is written unless the load succeeds. */
 export function startApp(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage, keychain }) => {
+  return async (dispatch, getState, { storage, keychain }) => {
+    if (['loading', 'ready'].includes(selectStartupStatus(getState()))) {
+      return;
+    }
     dispatch(beginStartup());
     dispatch(refreshToday());
     try {
