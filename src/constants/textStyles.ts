@@ -34,5 +34,7 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** The largest system text scale for grids, keypads and toolbars, whose cells cannot wrap. */
+/** The largest system text scale for grids and keypads, whose cells cannot wrap. */
 export const MAX_GRID_FONT_SCALE = 1.3;
+/** The largest scale at which a row of toolbar buttons fits in 360 pt. */
+export const MAX_TOOLBAR_FONT_SCALE = 1.1;

@@ -32,4 +32,7 @@ export function CellText(props: AppTextProps): ReactNode {
   return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} {...props} />;
 }
 
-const styles = StyleSheet.create({ ...TEXT_STYLES, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  centered: { maxWidth: '100%', textAlign: 'center' },
+});

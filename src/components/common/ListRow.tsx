@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_GRID_FONT_SCALE } from '../../constants/textStyles';
 import { useDisplay } from '../../hooks/useDisplay';
 import { Icon } from '../icons/Icon';
 import { AppText } from './AppText';
@@ -9,7 +10,7 @@ interface Props {
   leading: ReactNode;
   title: string;
   subtitle?: string;
-  /** Defaults to a chevron when the row has `onPress`. */
+  /** Defaults to a chevron when the row has `onPress`. Large text moves it under the title. */
   trailing?: ReactNode;
   accessibilityLabel?: string;
   isDisabled?: boolean;
@@ -22,12 +23,14 @@ export function ListRow({
   title,
   subtitle,
   onPress,
-  trailing = onPress && <Icon name="chevronRight" size={18} color="onSurfaceVariant" />,
+  trailing,
   accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
   isDisabled,
   onLongPress,
 }: Props): ReactNode {
   const { fontScale } = useDisplay();
+  const chevron = onPress && <Icon name="chevronRight" size={18} color="onSurfaceVariant" />;
+  const isStacked = Boolean(trailing) && fontScale > MAX_GRID_FONT_SCALE;
   const content = (
     <>
       {leading}
@@ -40,8 +43,11 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      {!isStacked && (
+        <View style={styles.trailing}>{trailing === undefined ? chevron : trailing}</View>
+      )}
     </>
   );
   return onPress ? (
@@ -63,4 +69,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingVertical: 13 },
   text: { flex: 1, marginLeft: 12, marginRight: 8 },
   trailing: { alignItems: 'flex-end', gap: 1 },
+  stackedTrailing: { alignItems: 'flex-start', gap: 2, marginTop: 10 },
 });

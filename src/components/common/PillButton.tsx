@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { CORNER_RADII } from '../../constants/metrics';
+import { MAX_TOOLBAR_FONT_SCALE } from '../../constants/textStyles';
 import { createThemedStyles, usePalette } from '../../hooks/useTheme';
 import { Icon, type IconName } from '../icons/Icon';
 import { AppText, CellText } from './AppText';
@@ -55,7 +56,12 @@ export function PillButton({
       {isLoading && <ActivityIndicator color={palette[color]} />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 20} color={color} />}
       {isCompact ? (
-        <CellText variant="label" color={color} style={styles.label}>
+        <CellText
+          variant="label"
+          maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}
+          color={color}
+          style={styles.label}
+        >
           {label}
         </CellText>
       ) : (

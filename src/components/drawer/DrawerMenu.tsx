@@ -6,7 +6,7 @@ import { useDisplay } from '../../hooks/useDisplay';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppIcon } from '../app/AppIcon';
 import { DueBillsBadge } from '../bills/DueBillsBadge';
-import { AppText } from '../common/AppText';
+import { AppText, CellText } from '../common/AppText';
 import { PressTarget } from '../common/PressTarget';
 import { Icon } from '../icons/Icon';
 import { BackupStatusRow } from '../sync/BackupStatusRow';
@@ -36,7 +36,7 @@ export function DrawerMenu({ currentRouteName, onSelect }: Props): ReactNode {
       {!isShortWindow && (
         <View style={styles.brand}>
           <AppIcon size={44} />
-          <AppText variant="screenTitle">{t('common.appName')}</AppText>
+          <CellText variant="screenTitle">{t('common.appName')}</CellText>
         </View>
       )}
       <View style={[styles.items, isShortWindow && styles.shortItems]}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CORNER_RADII } from '../../constants/metrics';
+import { MAX_TOOLBAR_FONT_SCALE } from '../../constants/textStyles';
 import { useRepeatingPress, type PressHandlers } from '../../hooks/register/useRepeatingPress';
 import { useRowDeletion } from '../../hooks/register/useRowDeletion';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
@@ -37,7 +38,7 @@ function ToolbarButton({ name, isEnabled = true, ...handlers }: ToolbarButtonPro
       style={useStyles().button}
     >
       <Icon name={BUTTON_ICONS[name]} />
-      <CellText variant="toolbar" maxFontSizeMultiplier={1.2}>
+      <CellText variant="toolbar" maxFontSizeMultiplier={MAX_TOOLBAR_FONT_SCALE}>
         {t(`register.toolbar.${name}.caption`)}
       </CellText>
     </PressTarget>
