@@ -51,7 +51,8 @@ export function findLiveRecord<T extends SyncedRecord>(
 }
 
 export function listLiveRecords<T extends SyncedRecord>(table: RecordTable<T>): T[] {
-  return table.flat().filter(record => !record.deleted);
+  // concat copies whole buckets, whereas flat inspects each element.
+  return ([] as T[]).concat(...table).filter(record => !record.deleted);
 }
 
 function upsertRecords<T extends SyncedRecord>(

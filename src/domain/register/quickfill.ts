@@ -1,5 +1,5 @@
 import maxBy from 'lodash-es/maxBy';
-import { v5 as createNameUuid } from 'uuid';
+import { parse as parseUuid, v5 as createNameUuid } from 'uuid';
 import type { QuickfillEntry, Timestamp, Transaction } from '../../types/records';
 import { NEW_RECORD_FIELDS } from '../records/changeSets';
 import {
@@ -11,7 +11,7 @@ import {
 import { hasAmount } from './rows';
 
 const MAX_SUGGESTION_COUNT = 5;
-const ID_NAMESPACE = '6f1d7c52-93b4-4e0a-8a57-2c9e41b0d6f3';
+const ID_NAMESPACE = parseUuid('6f1d7c52-93b4-4e0a-8a57-2c9e41b0d6f3');
 
 function toEntryKey(description: string): string {
   return description.normalize('NFC').toLowerCase();

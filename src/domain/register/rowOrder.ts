@@ -1,5 +1,5 @@
 import type { Transaction } from '../../types/records';
-import { findLiveRecord, type RecordTable } from '../records/tables';
+import { findLiveRecord, listLiveRecords, type RecordTable } from '../records/tables';
 import { compareStrings } from '../text';
 
 /** The rows of each account that are not deleted, ordered by `(position, id)`. */
@@ -40,10 +40,7 @@ function sortRows(rows: readonly Transaction[]): Transaction[] {
 
 export function groupRowsByAccount(table: RecordTable<Transaction>): RowsByAccountId {
   const rowsByAccountId = new Map<string, Transaction[]>();
-  table.flat().forEach(row => {
-    if (row.deleted) {
-      return;
-    }
+  listLiveRecords(table).forEach(row => {
     const rows = rowsByAccountId.get(row.accountId);
     if (rows) {
       rows.push(row);

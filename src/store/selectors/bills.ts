@@ -33,7 +33,7 @@ export const selectPayments = createLruSelector(
   [state => selectTables(state).billPayments, selectBills],
   (table, bills) => {
     const billIds = new Set(bills.map(bill => bill.id));
-    return table.flat().filter(payment => !payment.deleted && billIds.has(payment.billId));
+    return listLiveRecords(table).filter(payment => billIds.has(payment.billId));
   },
 );
 
