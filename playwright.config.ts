@@ -19,5 +19,6 @@ export default defineConfig({
     { name: 'e2e', testDir: 'tests/e2e' },
     { name: 'screenshots', testDir: 'tests/screenshots', use: { deviceScaleFactor: 2 } },
   ],
-  webServer: { command: `npm run preview -- --port ${PORT}`, port: PORT },
+  // Without --force, an outdated dependency cache makes Vite reload pages during a test.
+  webServer: { command: `npm run preview -- --force --port ${PORT}`, port: PORT },
 });
