@@ -16,6 +16,8 @@ function readInitialUser(keychain) {
 }
 
 beforeEach(() => {
+  // Firebase Auth leaves its request timer running after a failed fetch.
+  jest.useFakeTimers();
   jest
     .spyOn(global, 'fetch')
     .mockReset()
