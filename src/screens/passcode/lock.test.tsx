@@ -1,41 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
-import { buildAccount, buildBill, buildRows } from '../../../dev/samples/builders';
-import { createFakeServices } from '../../../tests/helpers/fakeServices';
 import {
   advanceTime,
   emitAppStates,
   fillField,
   getButton,
-  openScreen,
   pressAndroidBack,
   pressButtons,
   queryButton,
-  renderApp,
   restartApp,
 } from '../../../tests/helpers/renderApp';
+import {
+  bill,
+  renderLockedApp,
+  renderUnlockedApp,
+  suspendAndResumeApp,
+} from '../../../tests/helpers/renderLockedApp';
 import { getColumn, startDraft } from '../../../tests/helpers/renderRegister';
-import { savePasscodeHash } from '../../services/passcodeHash';
-
-const account = buildAccount();
-const bill = buildBill();
-
-async function renderLockedApp() {
-  const { keychain } = createFakeServices();
-  await savePasscodeHash(keychain, '1234');
-  return renderApp(
-    { accounts: [account], transactions: buildRows(account, [{}]), bills: [bill] },
-    { keychain },
-  );
-}
-
-async function renderUnlockedApp() {
-  const services = await renderLockedApp();
-  await pressButtons(...'1234');
-  return services;
-}
-
-const leaveAndReturn = services => emitAppStates(services, 'background', 'active');
 
 describe('at launch', () => {
   test('no account data is exposed while the passcode is being read', async () => {
@@ -124,7 +105,7 @@ describe('on leaving the app', () => {
     await pressButtons('Add account');
     await fillField('Name', 'Savings');
 
-    await leaveAndReturn(services);
+    await suspendAndResumeApp(services);
     await pressButtons(...'1234');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Savings');
@@ -135,7 +116,7 @@ describe('on leaving the app', () => {
     await pressButtons(/^Checking, /);
     await startDraft('Plumber');
 
-    await leaveAndReturn(services);
+    await suspendAndResumeApp(services);
     await pressButtons(...'1234');
 
     expect(getColumn('description')[1]).toBe('Plumber');
@@ -163,7 +144,7 @@ describe('on leaving the app', () => {
     await pressButtons(...buttonNames);
     expect(queryOverlay()).not.toBeNull();
 
-    await leaveAndReturn(services);
+    await suspendAndResumeApp(services);
 
     expect(queryOverlay()).toBeNull();
   });
@@ -172,7 +153,7 @@ describe('on leaving the app', () => {
     const services = await renderUnlockedApp();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
-    await leaveAndReturn(services);
+    await suspendAndResumeApp(services);
 
     expect(dismissKeyboard).toHaveBeenCalled();
   });
@@ -181,82 +162,10 @@ describe('on leaving the app', () => {
     const services = await renderUnlockedApp();
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
     await pressButtons('Open menu');
-    await leaveAndReturn(services);
+    await suspendAndResumeApp(services);
 
     await pressAndroidBack(services);
 
     expect(exitApp).toHaveBeenCalled();
-  });
-});
-
-describe('in Settings', () => {
-  async function enterNewPasscode(passcode) {
-    const services = await renderApp();
-    await openScreen('Settings');
-    await pressButtons(/^Set passcode/, ...passcode);
-    return services;
-  }
-
-  test('three digits are too few', async () => {
-    await enterNewPasscode('123');
-
-    expect(getButton('Continue')).toBeDisabled();
-  });
-
-  test('the second step warns about a forgotten passcode', async () => {
-    await enterNewPasscode('1234');
-
-    await pressButtons('Continue');
-
-    expect(screen.getByText(/forgetting this passcode means losing your data/)).toBeVisible();
-  });
-
-  test('two different entries start again', async () => {
-    await enterNewPasscode('1234');
-
-    await pressButtons('Continue', ...'1235');
-
-    expect(screen.getByText('Those didn’t match. Start again.')).toBeVisible();
-  });
-
-  test('a six-digit passcode unlocks the next launch', async () => {
-    const services = await enterNewPasscode('135790');
-    await pressButtons('Continue', ...'135790');
-    await restartApp(services);
-
-    await pressButtons(...'135790');
-
-    expect(screen.getByText('No accounts yet')).toBeVisible();
-  });
-
-  test('a changed passcode replaces the old one', async () => {
-    const services = await renderUnlockedApp();
-    await openScreen('Settings');
-    await pressButtons('Change passcode', ...'1234', ...'5678', 'Continue', ...'5678');
-    await leaveAndReturn(services);
-
-    await pressButtons(...'1234');
-
-    expect(screen.getByText('Wrong passcode. 4 tries left.')).toBeVisible();
-  });
-
-  test('a removed passcode no longer locks', async () => {
-    const services = await renderUnlockedApp();
-    await openScreen('Settings');
-    await pressButtons('Remove passcode', ...'1234');
-
-    await restartApp(services);
-
-    expect(getButton(/^Checking, /)).toBeVisible();
-  });
-
-  test('wrong entries while removing count toward the lockout', async () => {
-    const services = await renderUnlockedApp();
-    await openScreen('Settings');
-    await pressButtons('Remove passcode', ...'0000'.repeat(5));
-
-    await restartApp(services);
-
-    expect(screen.getByText('Try again in 30 seconds')).toBeVisible();
   });
 });
